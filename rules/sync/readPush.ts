@@ -1,0 +1,79 @@
+import * as z from "zod";
+import type { Envelope } from "../records/envelope";
+import { id } from "../records/fields";
+import { entities, kinds, type Entity } from "../records/kinds";
+import type { Refusal } from "../refusals";
+import { operations, type Operation, type PushRequest } from "./wire";
+
+export interface Edit {
+  id: string;
+  entity: Entity;
+  op: Operation;
+  record: Envelope;
+}
+
+export interface UnreadableItem {
+  id: string;
+  recordId: string | undefined;
+  refusal: Refusal;
+}
+
+export type ReadItem = Edit | UnreadableItem;
+
+const pushItem = z.object({
+  id,
+  entity: z.enum(entities),
+  op: z.enum(operations),
+  payload: z.unknown(),
+  resent: z.boolean().optional(),
+});
+
+const namesItsRecord = z.object({ payload: z.object({ id }) });
+
+// A smaller difference is more likely the request's time on a slow link than a wrong clock.
+const CLOCK_TOLERANCE_MS = 30_000;
+
+export function invalidValue(error: z.ZodError): Refusal {
+  return { code: "invalid", field: error.issues[0]?.path.join(".") };
+}
+
+export function isEdit(item: ReadItem): item is Edit {
+  return "record" in item;
+}
+
+function corrected(time: string, correctionMs: number, now: number): string {
+  const serverTime = Date.parse(time) + correctionMs;
+  return new Date(Math.min(Math.max(serverTime, 0), now)).toISOString();
+}
+
+function unreadable(item: { id: string }, error: z.ZodError): UnreadableItem {
+  return {
+    id: item.id,
+    recordId: namesItsRecord.safeParse(item).data?.payload.id,
+    refusal: invalidValue(error),
+  };
+}
+
+/** Checks each item, and moves its times from the phone's clock to the server's. */
+export function readPush(request: PushRequest, now: number): ReadItem[] {
+  const behindMs = now - Date.parse(request.sentAt);
+  const clockErrorMs = Math.abs(behindMs) > CLOCK_TOLERANCE_MS ? behindMs : 0;
+
+  return request.items.map((sent) => {
+    const item = pushItem.safeParse(sent);
+    if (!item.success) return unreadable(sent, item.error);
+    const { entity, op, resent } = item.data;
+
+    const payload = kinds[entity].schema.safeParse(item.data.payload);
+    if (!payload.success) return unreadable(sent, payload.error);
+
+    const correctionMs = resent ? 0 : clockErrorMs;
+    const record = {
+      ...payload.data,
+      revision: sent.id,
+      createdAt: corrected(payload.data.createdAt, correctionMs, now),
+      updatedAt: corrected(payload.data.updatedAt, correctionMs, now),
+    };
+    return { id: sent.id, entity, op, record };
+  });
+}
