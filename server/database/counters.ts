@@ -1,0 +1,66 @@
+import type { User } from "@tackline/rules";
+import type { Sql } from "./pool";
+
+export interface LockedProject {
+  id: string;
+  archived: boolean;
+  seq: number;
+}
+
+export interface ProjectHead {
+  id: string;
+  shortId: number;
+  seq: number;
+}
+
+/** How far everything that one user may pull has got. */
+export interface Heads {
+  epoch: string;
+  directoryVersion: number;
+  projects: ProjectHead[];
+}
+
+const COUNTERS_OF_MEMBER = `
+  FROM project_counters
+  JOIN project_members USING (project_id)
+  JOIN projects ON projects.id = project_id
+  WHERE user_id = $1 AND NOT removed AND NOT deleted`;
+
+const SQL = {
+  // Always in one order, so that two pushes cannot wait on each other.
+  lock: `
+    SELECT projects.id, archived, seq ${COUNTERS_OF_MEMBER} AND project_id = ANY($2)
+    ORDER BY project_id FOR UPDATE OF project_counters`,
+  advance: "UPDATE project_counters SET seq = $2 WHERE project_id = $1",
+  heads: `
+    SELECT epoch, directory_version AS "directoryVersion", (
+      SELECT coalesce(json_agg(
+        json_build_object('id', project_id, 'shortId', short_id, 'seq', seq) ORDER BY archived, short_id DESC
+      ), '[]') ${COUNTERS_OF_MEMBER}
+    ) AS projects
+    FROM sync_epoch, companies WHERE companies.id = $2`,
+  newEpoch: "UPDATE sync_epoch SET epoch = gen_random_uuid()",
+};
+
+/** Locks those of the projects that the user is a member of, until the transaction ends. */
+export async function lockProjects(
+  sql: Sql,
+  userId: string,
+  projectIds: string[],
+): Promise<LockedProject[]> {
+  return (
+    await sql.query<LockedProject>({ name: "lock projects", text: SQL.lock }, [userId, projectIds])
+  ).rows;
+}
+
+export async function advanceCounter(sql: Sql, projectId: string, seq: number): Promise<void> {
+  await sql.query(SQL.advance, [projectId, seq]);
+}
+
+export async function getHeads(sql: Sql, user: User): Promise<Heads> {
+  return (await sql.query({ name: "heads", text: SQL.heads }, [user.id, user.companyId])).rows[0];
+}
+
+export async function startNewEpoch(sql: Sql): Promise<void> {
+  await sql.query(SQL.newEpoch);
+}

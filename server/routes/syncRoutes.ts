@@ -1,0 +1,14 @@
+import { limits, pullRequest, pushRequest } from "@tackline/rules";
+import type { FastifyInstance } from "fastify";
+import type { Context } from "../services/context";
+import { pull } from "../services/pullService";
+import { push } from "../services/pushService";
+
+export function syncRoutes(app: FastifyInstance, context: Context): void {
+  app.post("/sync/push", { bodyLimit: limits.bodyBytes }, (request) =>
+    push(context, request.session.user, pushRequest.parse(request.body)),
+  );
+  app.get("/sync/pull", (request) =>
+    pull(context, request.session.user, pullRequest.parse(request.query)),
+  );
+}
