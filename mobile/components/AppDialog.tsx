@@ -1,0 +1,79 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { Dialog, Portal } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { corners, space } from "../constants/theme";
+import { ActionButton } from "./ActionButton";
+import { AppText } from "./AppText";
+import { Columns } from "./Columns";
+
+interface Props {
+  title: string;
+  text?: string;
+  children?: ReactNode;
+  action?: { label: string; onPress(): void; destroys?: boolean; isBusy?: boolean };
+  dismissLabel?: string;
+  onDismiss(): void;
+}
+
+/** Open for as long as it is rendered. */
+export function AppDialog({
+  title,
+  text,
+  children,
+  action,
+  dismissLabel,
+  onDismiss,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const maxHeight = useWindowDimensions().height - top - bottom - keyboardHeight - space.loose;
+  return (
+    <Portal>
+      <Dialog
+        visible
+        onDismiss={onDismiss}
+        style={[styles.dialog, { marginBottom: keyboardHeight }]}
+      >
+        <View role="dialog" aria-label={title} style={[styles.body, { maxHeight }]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <AppText role="heading" size="title" bold>
+              {title}
+            </AppText>
+            {text !== undefined && <AppText>{text}</AppText>}
+            {children}
+          </ScrollView>
+          <View style={styles.buttons}>
+            <Columns>
+              <ActionButton
+                outlined
+                label={dismissLabel ?? t("common.cancel")}
+                onPress={onDismiss}
+                style={styles.button}
+              />
+              {action && <ActionButton {...action} style={styles.button} />}
+            </Columns>
+          </View>
+        </View>
+      </Dialog>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    width: "92%",
+    maxWidth: 460,
+    alignSelf: "center",
+    marginHorizontal: 0,
+    marginTop: 0,
+    borderRadius: corners.dialog,
+  },
+  body: { marginTop: 0 },
+  content: { padding: space.large, gap: space.medium },
+  buttons: { padding: space.large, paddingTop: space.tight },
+  button: { flexGrow: 1, paddingHorizontal: space.tight },
+});

@@ -1,0 +1,90 @@
+import { courseBetween, type LatLon, type Stationing } from "@tackline/rules";
+import { useEffect, useEffectEvent, useRef, type RefObject } from "react";
+import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
+import { workingRegion } from "../../services/map/region";
+import {
+  crosshairMoved,
+  followingChanged,
+  mapClosed,
+  mapSettled,
+  selectFix,
+  selectIsFollowing,
+} from "../../store/mapSlice";
+import type { MapHandle, Region } from "../../types/map";
+
+interface Options {
+  region: Region;
+  stationing: Stationing | null;
+  /** Where the job is, if anything says so yet. */
+  home: LatLon | null;
+  /** A point that the screen was asked to show. */
+  focus: LatLon | undefined;
+}
+
+interface MapCamera {
+  mapRef: RefObject<MapHandle | null>;
+  aimAt(point: LatLon): void;
+  show(region: Region): void;
+  handleMove(centre: LatLon, isGesture: boolean): void;
+}
+
+const ON_THE_JOB_METRES = 500;
+// Further out than this many working views, going to a place also zooms in.
+const FAR_OUT = 10;
+
+/** Decides where the map looks: at the user while they are on the job, until they aim elsewhere. */
+export function useMapCamera({ region, stationing, home, focus }: Options): MapCamera {
+  const dispatch = useAppDispatch();
+  const fix = useAppSelector(selectFix);
+  const isFollowing = useAppSelector(selectIsFollowing);
+  const mapRef = useRef<MapHandle>(null);
+  const hasUserAimed = useRef(false);
+
+  function lookAt(point: LatLon): void {
+    const close = workingRegion(point);
+    dispatch(crosshairMoved(point));
+    if (region.latSpan > close.latSpan * FAR_OUT) mapRef.current?.show(close);
+    else mapRef.current?.centreOn(point);
+  }
+
+  function takeOver(): void {
+    hasUserAimed.current = true;
+    if (isFollowing) dispatch(followingChanged(false));
+  }
+
+  function aimAt(point: LatLon): void {
+    takeOver();
+    lookAt(point);
+  }
+
+  const handleNews = useEffectEvent(() => {
+    if (fix && isFollowing) return lookAt(fix);
+    if (hasUserAimed.current) return;
+    const isOnTheJob =
+      fix &&
+      (!home || stationing?.locate(fix) || courseBetween(home, fix).metres < ON_THE_JOB_METRES);
+    if (isOnTheJob) dispatch(followingChanged(true));
+    else if (home) lookAt(home);
+  });
+  const handleFocus = useEffectEvent(aimAt);
+  const hasHome = home !== null;
+
+  useEffect(() => void dispatch(mapSettled(region)), [dispatch, region]);
+  useEffect(() => handleNews(), [fix, isFollowing, hasHome, stationing]);
+  useEffect(() => focus && handleFocus(focus), [focus]);
+  useEffect(() => () => void dispatch(mapClosed()), [dispatch]);
+
+  return {
+    mapRef,
+    aimAt,
+    show(next) {
+      takeOver();
+      mapRef.current?.show(next);
+    },
+    handleMove(centre, isGesture) {
+      if (!isGesture) return;
+      takeOver();
+      dispatch(crosshairMoved(centre));
+    },
+  };
+}

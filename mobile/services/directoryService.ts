@@ -1,0 +1,47 @@
+import type { Directory, Project, User } from "@tackline/rules";
+import type { Sql } from "./database";
+import { removeSyncedHistory } from "./historyService";
+import { queryRecords, removeSyncedRecords } from "./recordService";
+import { setSetting } from "./settingService";
+
+export interface ListedProject extends Project {
+  /** The user has lost access, and the project is listed only for its unsent work. */
+  removed: boolean;
+}
+
+const SQL = {
+  putPeople:
+    "INSERT OR REPLACE INTO people (id, record) SELECT value ->> 'id', value FROM json_each(?)",
+  putProjects:
+    "INSERT OR REPLACE INTO projects (id, record) SELECT value ->> 'id', value FROM json_each(?)",
+  markRemoved: "UPDATE projects SET removed = 1 WHERE id = ? AND NOT removed",
+  people: "SELECT record FROM people ORDER BY record ->> 'displayName'",
+  projects: `
+    SELECT record, removed FROM projects WHERE NOT removed OR id IN (SELECT project_id FROM outbox)
+    ORDER BY record ->> 'archived', record ->> 'createdAt' DESC`,
+};
+
+export async function putPeople(sql: Sql, people: User[]): Promise<void> {
+  await sql.run(SQL.putPeople, [JSON.stringify(people)]);
+}
+
+export async function putDirectory(sql: Sql, directory: Directory): Promise<void> {
+  await setSetting(sql, "company", directory.company);
+  await putPeople(sql, directory.people);
+  await sql.run(SQL.putProjects, [JSON.stringify(directory.projects)]);
+
+  for (const projectId of directory.removedProjectIds) {
+    if ((await sql.run(SQL.markRemoved, [projectId])) === 0) continue;
+    await removeSyncedRecords(sql, projectId);
+    await removeSyncedHistory(sql, projectId);
+  }
+}
+
+export function listPeople(sql: Sql): Promise<User[]> {
+  return queryRecords(sql, SQL.people);
+}
+
+export async function listProjects(sql: Sql): Promise<ListedProject[]> {
+  const rows = await sql.all<{ record: string; removed: number }>(SQL.projects);
+  return rows.map((row) => ({ ...JSON.parse(row.record), removed: row.removed === 1 }));
+}

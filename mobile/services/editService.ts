@@ -1,0 +1,104 @@
+import { kinds, type Entity, type Envelope, type Records, type Unstamped } from "@tackline/rules";
+import { v4 as newId } from "uuid";
+import type { Sql } from "./database";
+import type { Topic } from "./events";
+import { removeUnsentHistory } from "./historyService";
+import {
+  appendItem,
+  getServerRecord,
+  listItemsOfRecord,
+  removeItemsOfRecord,
+  toPushItem,
+} from "./outboxService";
+import { getRecord, putRecords, removeRecord } from "./recordService";
+import type { Session } from "./session";
+
+/** One transaction of the user's own writing. */
+export interface Edit {
+  sql: Sql;
+  /** Writes the record and its outbox item. A `revision` in `entries` is the version being edited. */
+  save<E extends Entity>(entity: E, entries: Unstamped<Records[E]>): Promise<Records[E]>;
+}
+
+async function dropUnsentVersions(sql: Sql, recordId: string): Promise<void> {
+  await removeUnsentHistory(sql, recordId);
+  await removeItemsOfRecord(sql, recordId);
+}
+
+async function writeRecord(
+  { userId, clock }: Session,
+  sql: Sql,
+  entity: Entity,
+  entries: Unstamped<Envelope>,
+): Promise<Envelope> {
+  const stored = await getRecord(sql, entity, entries.id);
+  const [firstUnsent] = stored ? await listItemsOfRecord(sql, entries.id) : [];
+  const serverRecord = firstUnsent ? await getServerRecord(sql, entries.id) : stored;
+  // A version with a value that the server refuses can never go, so its correction takes its place.
+  const corrected = firstUnsent?.lastError?.code === "invalid" ? firstUnsent.payload : null;
+
+  const now = new Date(clock.now()).toISOString();
+  const record = kinds[entity].schema.parse({
+    deleted: false,
+    ...entries,
+    revision: newId(),
+    baseRevision: corrected
+      ? corrected.baseRevision
+      : (entries.revision ?? stored?.revision ?? null),
+    createdBy: stored?.createdBy ?? userId,
+    createdAt: stored?.createdAt ?? now,
+    updatedBy: userId,
+    updatedAt: now,
+  });
+
+  await putRecords(sql, entity, [record]);
+  if (corrected) await dropUnsentVersions(sql, record.id);
+  await appendItem(sql, toPushItem(entity, record), serverRecord);
+  return record;
+}
+
+/** Everything that `work` saves is stored together or not at all. Then screens and sync hear of it. */
+export async function editRecords<T>(
+  session: Session,
+  work: (edit: Edit) => Promise<T>,
+): Promise<T> {
+  const topics = new Set<Topic>(["outbox"]);
+  const result = await session.database.transaction((sql) =>
+    work({
+      sql,
+      async save<E extends Entity>(entity: E, entries: Unstamped<Records[E]>) {
+        topics.add(entity);
+        return (await writeRecord(session, sql, entity, entries)) as Records[E];
+      },
+    }),
+  );
+  session.events.emit({ type: "changed", topics: [...topics] });
+  void session.worker.sync();
+  return result;
+}
+
+export function saveRecord<E extends Entity>(
+  session: Session,
+  entity: E,
+  entries: Unstamped<Records[E]>,
+): Promise<Records[E]> {
+  return editRecords(session, (edit) => edit.save(entity, entries));
+}
+
+/** Gives up a record's unsent edits, and goes back to the server's version if there is one. */
+export async function discardUnsent(
+  { database, events, worker }: Session,
+  entity: Entity,
+  recordId: string,
+): Promise<void> {
+  await database.transaction(async (sql) => {
+    if ((await listItemsOfRecord(sql, recordId)).length === 0) return;
+    const serverRecord = await getServerRecord(sql, recordId);
+    await (serverRecord
+      ? putRecords(sql, entity, [serverRecord])
+      : removeRecord(sql, entity, recordId));
+    await dropUnsentVersions(sql, recordId);
+  });
+  events.emit({ type: "changed", topics: [entity, "outbox"] });
+  void worker.sync();
+}

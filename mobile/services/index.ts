@@ -1,0 +1,64 @@
+import type { SignedIn } from "@tackline/rules";
+import type { Device } from "../types/device";
+import { DatabaseClosedError } from "./database";
+import { putPeople } from "./directoryService";
+import { createEmitter } from "./emitter";
+import type { Events } from "./events";
+import { createQueue } from "./queue";
+import { openSession, type Account, type Session } from "./session";
+
+/** One for the whole app: the screens and the background task share it. */
+export interface Services {
+  device: Device;
+  events: Events;
+  /** Throws when nobody is signed in. */
+  session(): Session;
+  /** Opens the session that this phone remembers, if there is one. */
+  resume(): Promise<Session | null>;
+  begin(signedIn: SignedIn): Promise<Session>;
+  /** Forgets the token. The user's database stays, encrypted, for their next sign-in. */
+  end(): Promise<void>;
+}
+
+const ACCOUNT_ITEM = "account";
+
+export function createServices(device: Device): Services {
+  const events: Events = createEmitter();
+  const inTurn = createQueue();
+  let current: Session | null = null;
+
+  async function resume(): Promise<Session | null> {
+    if (current) return current;
+    const account = await device.keychain.get(ACCOUNT_ITEM);
+    current = account ? await openSession(device, events, JSON.parse(account)) : null;
+    return current;
+  }
+
+  async function begin({ user, token }: SignedIn): Promise<Session> {
+    const account: Account = { userId: user.id, token };
+    await end();
+    current = await openSession(device, events, account);
+    await putPeople(current.database, [user]);
+    await device.keychain.set(ACCOUNT_ITEM, JSON.stringify(account));
+    return current;
+  }
+
+  async function end(): Promise<void> {
+    const ending = current;
+    await device.keychain.remove(ACCOUNT_ITEM);
+    current = null;
+    await ending?.close();
+  }
+
+  return {
+    device,
+    events,
+    session() {
+      if (!current) throw new DatabaseClosedError();
+      return current;
+    },
+    resume: () => inTurn(resume),
+    begin: (signedIn) => inTurn(() => begin(signedIn)),
+    end: () => inTurn(end),
+  };
+}

@@ -1,0 +1,52 @@
+import { fromStoredUnit, type Quantity, type UnitSystem } from "@tackline/rules";
+import { i18n, t } from "../i18n";
+
+// Making a formatter is slow on Hermes, and the readout formats on every frame.
+const formatters = new Map<string, Intl.NumberFormat>();
+
+export function numberLabel(
+  value: number,
+  fewestDecimals: number,
+  mostDecimals: number = fewestDecimals,
+): string {
+  const key = `${i18n.language} ${fewestDecimals} ${mostDecimals}`;
+  const formatter =
+    formatters.get(key) ??
+    new Intl.NumberFormat(i18n.language, {
+      minimumFractionDigits: fewestDecimals,
+      maximumFractionDigits: mostDecimals,
+      useGrouping: false,
+    });
+  formatters.set(key, formatter);
+  return formatter.format(value);
+}
+
+export function percentLabel(value: number): string {
+  return t("units.withUnit", { value: numberLabel(value, 1, 2), unit: "%" });
+}
+
+export function unitLabel(quantity: Quantity, system: UnitSystem): string {
+  return t(`units.${quantity}.${system}`);
+}
+
+/** A stored density or length in the user's units, without the unit. */
+export function measureText(stored: number, quantity: Quantity, system: UnitSystem): string {
+  const isPcf = quantity === "density" && system === "us";
+  return numberLabel(
+    fromStoredUnit(stored, quantity, system),
+    isPcf ? 1 : 0,
+    system === "us" ? 3 : 1,
+  );
+}
+
+export function measureLabel(stored: number, quantity: Quantity, system: UnitSystem): string {
+  return t("units.withUnit", {
+    value: measureText(stored, quantity, system),
+    unit: unitLabel(quantity, system),
+  });
+}
+
+/** Parts of one line, with the empty ones left out. */
+export function dotted(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}

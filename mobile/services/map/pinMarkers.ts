@@ -1,0 +1,54 @@
+import { resultOf, type Pin } from "@tackline/rules";
+import type { ClusterMarker, PinMarker } from "../../types/map";
+import { t } from "../i18n";
+import { dotted } from "../labels/numberLabels";
+import { pinName } from "../labels/pinLabels";
+import type { PinCell } from "../pinService";
+
+export function clusterMarker({
+  lat,
+  lon,
+  south,
+  north,
+  west,
+  east,
+  count,
+  failed,
+  pending,
+}: PinCell): ClusterMarker {
+  return {
+    kind: "cluster",
+    key: `cluster ${south} ${west} ${count} ${failed} ${pending}`,
+    point: { lat, lon },
+    bounds: { south, north, west, east },
+    label: dotted(
+      t("map.cluster", { count }),
+      failed > 0 && t("result.fail"),
+      pending > 0 && t("sync.state.pending"),
+    ),
+    count,
+    hasFailed: failed > 0,
+    isPending: pending > 0,
+  };
+}
+
+export function pinMarker(
+  pin: Pin,
+  { isPending, isDraggable }: Pick<PinMarker, "isPending" | "isDraggable">,
+): PinMarker {
+  const result = resultOf(pin);
+  return {
+    kind: "pin",
+    key: pin.id,
+    pinId: pin.id,
+    point: { lat: pin.lat, lon: pin.lon },
+    label: dotted(
+      pinName(pin),
+      result && t(`result.${result}`),
+      isPending && t("sync.state.pending"),
+    ),
+    face: result === "fail" ? "failed" : pin.type,
+    isPending,
+    isDraggable,
+  };
+}

@@ -1,0 +1,85 @@
+import type { Bounds, LatLon, Pin, PinType } from "@tackline/rules";
+import type { Sql } from "./database";
+import { queryRecords } from "./recordService";
+
+/** The pins in one square of a grid laid over the map. */
+export interface PinCell extends LatLon, Bounds {
+  count: number;
+  failed: number;
+  pending: number;
+  /** The pin, when the square holds only one. */
+  pin: Pin | null;
+}
+
+export interface Grid {
+  view: Bounds;
+  latStep: number;
+  lonStep: number;
+}
+
+const IN_VIEW =
+  "project_id = ?1 AND deleted = 0 AND lat BETWEEN ?2 AND ?3 AND lon BETWEEN ?4 AND ?5";
+
+const SQL = {
+  // SQLite does the first round of clustering, so JavaScript never holds more than a screenful.
+  cells: `
+    SELECT *, (SELECT record FROM pins WHERE rowid = cells.only AND cells.count = 1) AS pin FROM (
+      SELECT count(*) AS count, avg(lat) AS lat, avg(lon) AS lon, min(rowid) AS only,
+        min(lat) AS south, max(lat) AS north, min(lon) AS west, max(lon) AS east,
+        total(result = 'fail') AS failed,
+        total(rowid IN (SELECT pins.rowid FROM outbox CROSS JOIN pins ON pins.id = entity_id)) AS pending
+      FROM pins WHERE ${IN_VIEW}
+      GROUP BY CAST((lat + 90) / ?6 AS INTEGER), CAST((lon + 180) / ?7 AS INTEGER)
+    ) AS cells`,
+  within: `SELECT record FROM pins WHERE ${IN_VIEW} ORDER BY created_at DESC`,
+  newest:
+    "SELECT record FROM pins WHERE rowid = (SELECT max(rowid) FROM pins WHERE project_id = ? AND deleted = 0)",
+  // An unsent pin is the latest whatever its time, which the server has not corrected yet.
+  latestBy: `
+    SELECT record FROM pins WHERE id = coalesce(
+      (SELECT entity_id FROM outbox CROSS JOIN pins ON pins.id = entity_id
+       WHERE op = 'create' AND pins.project_id = ?1 AND deleted = 0 AND type = ?2
+       ORDER BY position DESC LIMIT 1),
+      (SELECT id FROM pins WHERE project_id = ?1 AND deleted = 0 AND type = ?2 AND created_by = ?3
+       ORDER BY created_at DESC LIMIT 1)
+    )`,
+  highestTestNo: "SELECT max(test_no) AS highest FROM pins WHERE project_id = ? AND deleted = 0",
+};
+
+function edgesOf({ south, north, west, east }: Bounds): number[] {
+  return [south, north, west, east];
+}
+
+export async function listPinCells(
+  sql: Sql,
+  projectId: string,
+  { view, latStep, lonStep }: Grid,
+): Promise<PinCell[]> {
+  const values = [projectId, ...edgesOf(view), latStep, lonStep];
+  const rows = await sql.all<Omit<PinCell, "pin"> & { pin: string | null }>(SQL.cells, values);
+  return rows.map((row) => ({ ...row, pin: row.pin ? JSON.parse(row.pin) : null }));
+}
+
+export function listPinsWithin(sql: Sql, projectId: string, bounds: Bounds): Promise<Pin[]> {
+  return queryRecords(sql, SQL.within, [projectId, ...edgesOf(bounds)]);
+}
+
+export async function getNewestPin(sql: Sql, projectId: string): Promise<Pin | null> {
+  const [pin] = await queryRecords<Pin>(sql, SQL.newest, [projectId]);
+  return pin ?? null;
+}
+
+export async function getLatestPinBy(
+  sql: Sql,
+  projectId: string,
+  type: PinType,
+  userId: string,
+): Promise<Pin | null> {
+  const [pin] = await queryRecords<Pin>(sql, SQL.latestBy, [projectId, type, userId]);
+  return pin ?? null;
+}
+
+export async function getNextTestNo(sql: Sql, projectId: string): Promise<number> {
+  const [row] = await sql.all<{ highest: number | null }>(SQL.highestTestNo, [projectId]);
+  return (row?.highest ?? 0) + 1;
+}

@@ -1,0 +1,89 @@
+import { entities, type Envelope, type PullPage } from "@tackline/rules";
+import { NoSignalError } from "./api";
+import type { Sql } from "./database";
+import { putDirectory } from "./directoryService";
+import type { Topic } from "./events";
+import { putHistory } from "./historyService";
+import { listUnsentRecords, removeItems, retryFailedItems, setServerRecord } from "./outboxService";
+import { putRecords } from "./recordService";
+import { queueOwnWorkAgain } from "./restoreService";
+import { getSetting, setSetting } from "./settingService";
+import type { SyncContext } from "./syncWorker";
+
+interface StoredPage {
+  topics: Topic[];
+  /** The page gave some unsent work a new chance. */
+  shouldPush: boolean;
+}
+
+/** A version that comes back in a pull has arrived, even if the reply to its push never did. */
+async function confirmArrivals(sql: Sql, page: PullPage): Promise<Set<string>> {
+  const versions: Envelope[] = [
+    ...Object.values(page.records).flat(),
+    ...page.history.map(({ record }) => record),
+  ];
+  await removeItems(
+    sql,
+    versions.map(({ revision }) => revision),
+  );
+  return new Set((await listUnsentRecords(sql)).map(({ id }) => id));
+}
+
+async function storeRecords(sql: Sql, page: PullPage, unsentIds: Set<string>): Promise<void> {
+  for (const entity of entities) {
+    const records: Envelope[] | undefined = page.records[entity];
+    if (!records) continue;
+    await putRecords(
+      sql,
+      entity,
+      records.filter(({ id }) => !unsentIds.has(id)),
+    );
+    for (const record of records.filter(({ id }) => unsentIds.has(id)))
+      await setServerRecord(sql, entity, record);
+  }
+  if (page.history.length > 0) await putHistory(sql, page.history);
+}
+
+/** New rights can mend any refusal, and new records can mend one over a missing record. */
+async function retryWhatThePageMayMend(sql: Sql, page: PullPage): Promise<boolean> {
+  if (page.directory) return (await retryFailedItems(sql)) > 0;
+  return Object.keys(page.records).length > 0 && (await retryFailedItems(sql, "missingRecord")) > 0;
+}
+
+async function storePage(
+  { userId, clock }: SyncContext,
+  sql: Sql,
+  page: PullPage,
+): Promise<StoredPage> {
+  if (page.restored) await queueOwnWorkAgain(sql, userId);
+  const hasUnsent = (await listUnsentRecords(sql)).length > 0;
+  await storeRecords(sql, page, hasUnsent ? await confirmArrivals(sql, page) : new Set());
+  if (page.directory) await putDirectory(sql, page.directory);
+  await setSetting(sql, "since", page.since);
+  if (!page.more) await setSetting(sql, "syncedAt", clock.now());
+
+  const topics: Topic[] = page.directory
+    ? ["directory", ...entities]
+    : entities.filter((entity) => page.records[entity]);
+  if (page.directory || page.history.length > 0) topics.push("history");
+  if (hasUnsent) topics.push("outbox");
+  const hasRetries = hasUnsent && (await retryWhatThePageMayMend(sql, page));
+  return { topics, shouldPush: page.restored || hasRetries };
+}
+
+/** Pulls to the end, storing each page with its cursor. True if there is now more to push. */
+export async function pullChanges(context: SyncContext, limit: number): Promise<boolean> {
+  const { api, database, events } = context;
+  let shouldPush = false;
+  let page: PullPage;
+  do {
+    const since = (await getSetting(database, "since")) ?? "";
+    page = await api.get<PullPage>("/sync/pull", { since, limit });
+    if (typeof page.since !== "string") throw new NoSignalError("Not a reply to a pull");
+
+    const stored = await database.transaction((sql) => storePage(context, sql, page));
+    if (stored.topics.length > 0) events.emit({ type: "changed", topics: stored.topics });
+    shouldPush ||= stored.shouldPush;
+  } while (page.more);
+  return shouldPush;
+}

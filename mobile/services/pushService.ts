@@ -1,0 +1,87 @@
+import { referencesOf, type PushReply, type PushResult } from "@tackline/rules";
+import { NoSignalError } from "./api";
+import type { Sql } from "./database";
+import { countAttempt, failItem, listOutbox, removeItems, type OutboxItem } from "./outboxService";
+import type { SyncContext } from "./syncWorker";
+
+// Far under the server's limit on a body, which only several large alignments could reach.
+const BATCH_CHARACTERS = 2_000_000;
+
+/** Leaves out failed items and those that depend on one. The rest go on. */
+export function sendableItems(items: OutboxItem[]): OutboxItem[] {
+  const stuck = new Set<string>();
+  const neverCreated = new Set<string>();
+  return items.filter(({ entity, op, payload, lastError }) => {
+    const waits =
+      stuck.has(payload.id) || referencesOf(entity, payload).some(({ id }) => neverCreated.has(id));
+    if (!lastError && !waits) return true;
+
+    stuck.add(payload.id);
+    if (op === "create") neverCreated.add(payload.id);
+    return false;
+  });
+}
+
+function firstBatch(items: OutboxItem[], size: number): OutboxItem[] {
+  const batch: OutboxItem[] = [];
+  let characters = 0;
+  for (const item of items.slice(0, size)) {
+    if (characters > BATCH_CHARACTERS) break;
+    characters += JSON.stringify(item.payload).length;
+    batch.push(item);
+  }
+  return batch;
+}
+
+async function send(
+  { api, clock, database }: SyncContext,
+  batch: OutboxItem[],
+): Promise<PushResult[]> {
+  const items = batch.map(({ id, entity, op, payload, resent }) => ({
+    id,
+    entity,
+    op,
+    payload,
+    resent,
+  }));
+  try {
+    const sentAt = new Date(clock.now()).toISOString();
+    const { results } = await api.send<Partial<PushReply>>("POST", "/sync/push", { sentAt, items });
+    if (results?.length !== items.length) throw new NoSignalError("Not a reply to a push");
+    return results;
+  } catch (error) {
+    await countAttempt(
+      database,
+      items.map(({ id }) => id),
+    );
+    throw error;
+  }
+}
+
+export async function storeResults(sql: Sql, results: PushResult[]): Promise<void> {
+  // A version that lost is on the server too. The next pull brings it back, marked as a conflict.
+  const stored = results.filter(({ outcome }) => outcome === "saved" || outcome === "conflict");
+  await removeItems(
+    sql,
+    stored.map(({ id }) => id),
+  );
+  for (const result of results) {
+    if (result.outcome === "refused") await failItem(sql, result.id, result.refusal);
+  }
+}
+
+/** Sends the outbox in order until nothing sendable is left. */
+export async function pushOutbox(context: SyncContext, batchSize: number): Promise<void> {
+  let waiting = sendableItems(await listOutbox(context.database));
+  while (waiting.length > 0) {
+    const batch = firstBatch(waiting, batchSize);
+    const results = await send(context, batch);
+    await context.database.transaction((sql) => storeResults(sql, results));
+    context.events.emit({ type: "changed", topics: ["outbox"] });
+
+    const hasRefusals = results.some(({ outcome }) => outcome === "refused");
+    waiting = hasRefusals
+      ? sendableItems(await listOutbox(context.database))
+      : waiting.slice(batch.length);
+  }
+}

@@ -1,0 +1,66 @@
+import { entities, type Entity, type Envelope, type Records } from "@tackline/rules";
+import type { SqlValue } from "../types/device";
+import type { Sql } from "./database";
+
+const TABLES: Record<Entity, string> = {
+  alignment: "alignments",
+  pin: "pins",
+};
+
+const SQL = {
+  get: (table: string) => `SELECT record FROM ${table} WHERE id = ?`,
+  updatedBy: (table: string) => `SELECT record FROM ${table} WHERE record ->> 'updatedBy' = ?`,
+  put: (table: string) => `
+    INSERT INTO ${table} (id, record) SELECT value ->> 'id', value FROM json_each(?) WHERE true
+    ON CONFLICT (id) DO UPDATE SET record = excluded.record`,
+  keepReplaced: (table: string) => `
+    INSERT OR IGNORE INTO history (entity, record)
+    SELECT ?, record FROM json_each(?) AS incoming CROSS JOIN ${table} ON ${table}.id = incoming.key
+    WHERE record ->> 'revision' <> incoming.value`,
+  remove: (table: string) => `DELETE FROM ${table} WHERE id = ?`,
+  removeSynced: (table: string) =>
+    `DELETE FROM ${table} WHERE project_id = ? AND id NOT IN (SELECT entity_id FROM outbox)`,
+};
+
+/** For any statement that selects a `record` column. */
+export async function queryRecords<R>(
+  sql: Sql,
+  statement: string,
+  values: SqlValue[] = [],
+): Promise<R[]> {
+  const rows = await sql.all<{ record: string }>(statement, values);
+  return rows.map((row) => JSON.parse(row.record));
+}
+
+/** Deleted records too. */
+export async function getRecord<E extends Entity>(
+  sql: Sql,
+  entity: E,
+  id: string,
+): Promise<Records[E] | null> {
+  const [record] = await queryRecords<Records[E]>(sql, SQL.get(TABLES[entity]), [id]);
+  return record ?? null;
+}
+
+export function listRecordsUpdatedBy(
+  sql: Sql,
+  entity: Entity,
+  userId: string,
+): Promise<Envelope[]> {
+  return queryRecords(sql, SQL.updatedBy(TABLES[entity]), [userId]);
+}
+
+/** A version that is replaced moves to the history. */
+export async function putRecords(sql: Sql, entity: Entity, records: Envelope[]): Promise<void> {
+  const revisions = Object.fromEntries(records.map((record) => [record.id, record.revision]));
+  await sql.run(SQL.keepReplaced(TABLES[entity]), [entity, JSON.stringify(revisions)]);
+  await sql.run(SQL.put(TABLES[entity]), [JSON.stringify(records)]);
+}
+
+export async function removeRecord(sql: Sql, entity: Entity, id: string): Promise<void> {
+  await sql.run(SQL.remove(TABLES[entity]), [id]);
+}
+
+export async function removeSyncedRecords(sql: Sql, projectId: string): Promise<void> {
+  for (const entity of entities) await sql.run(SQL.removeSynced(TABLES[entity]), [projectId]);
+}

@@ -1,0 +1,132 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { isStaleFix, isWeakFix, type GpsFix, type LatLon } from "@tackline/rules";
+import type { Thunk } from ".";
+import { getNewestPin, listPinCells, type Grid, type PinCell } from "../services/pinService";
+import type { BaseMap, Region } from "../types/map";
+import type { Place } from "../types/navigation";
+
+interface MapState {
+  baseMap: BaseMap;
+  crosshair: LatLon | null;
+  /** Null until the user has answered. */
+  isLocationAllowed: boolean | null;
+  fix: GpsFix | null;
+  /** The crosshair stays on the user, and new pins go where the GPS says. */
+  isFollowing: boolean;
+  /** By project id: where its newest pin is. */
+  latestWork: Record<string, LatLon | null>;
+  cells: PinCell[];
+}
+
+const PIXELS_ACROSS = 400;
+
+const initialState: MapState = {
+  baseMap: "satellite",
+  crosshair: null,
+  isLocationAllowed: null,
+  fix: null,
+  isFollowing: false,
+  latestWork: {},
+  cells: [],
+};
+
+export const mapSlice = createSlice({
+  name: "map",
+  initialState,
+  reducers: {
+    mapClosed: ({ baseMap, isLocationAllowed }) => ({
+      ...initialState,
+      baseMap,
+      isLocationAllowed,
+    }),
+    baseMapSwitched(state) {
+      state.baseMap = state.baseMap === "satellite" ? "street" : "satellite";
+    },
+    crosshairMoved(state, { payload }: PayloadAction<LatLon>) {
+      state.crosshair = { lat: payload.lat, lon: payload.lon };
+    },
+    mapSettled(state, { payload: { lat, lon, latSpan, lonSpan } }: PayloadAction<Region>) {
+      // The map lands within a pixel of a typed station, and the readout should show the station.
+      const { crosshair } = state;
+      const isThere =
+        crosshair &&
+        Math.abs(crosshair.lat - lat) < latSpan / PIXELS_ACROSS &&
+        Math.abs(crosshair.lon - lon) < lonSpan / PIXELS_ACROSS;
+      if (!isThere) state.crosshair = { lat, lon };
+    },
+    followingChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isFollowing = payload;
+    },
+    locationAnswered(state, { payload }: PayloadAction<boolean>) {
+      state.isLocationAllowed = payload;
+      if (!payload) state.fix = null;
+    },
+    fixReceived(state, { payload }: PayloadAction<GpsFix>) {
+      state.fix = payload;
+    },
+    latestWorkLoaded(
+      state,
+      { payload }: PayloadAction<{ projectId: string; point: LatLon | null }>,
+    ) {
+      state.latestWork[payload.projectId] = payload.point;
+    },
+    cellsLoaded(state, { payload }: PayloadAction<PinCell[]>) {
+      state.cells = payload;
+    },
+  },
+  selectors: {
+    selectBaseMap: (state) => state.baseMap,
+    selectIsLocationAllowed: (state) => state.isLocationAllowed,
+    selectFix: (state) => state.fix,
+    selectIsFollowing: (state) => state.isFollowing && state.fix !== null,
+    /** The point that the readout describes, and that a new pin would take. */
+    selectAim: (state): LatLon | null => (state.isFollowing && state.fix) || state.crosshair,
+    selectLatestWork: (state, projectId: string) => state.latestWork[projectId],
+    selectPinCells: (state) => state.cells,
+  },
+});
+
+const { latestWorkLoaded, cellsLoaded } = mapSlice.actions;
+export const {
+  mapClosed,
+  mapSettled,
+  baseMapSwitched,
+  crosshairMoved,
+  followingChanged,
+  locationAnswered,
+  fixReceived,
+} = mapSlice.actions;
+export const {
+  selectBaseMap,
+  selectIsLocationAllowed,
+  selectFix,
+  selectIsFollowing,
+  selectAim,
+  selectLatestWork,
+  selectPinCells,
+} = mapSlice.selectors;
+
+export function loadLatestWork(projectId: string): Thunk {
+  return async (dispatch, _getState, { session }) => {
+    dispatch(
+      latestWorkLoaded({ projectId, point: await getNewestPin(session().database, projectId) }),
+    );
+  };
+}
+
+export function loadPinCells({ projectId, grid }: { projectId: string; grid: Grid }): Thunk {
+  return async (dispatch, _getState, { session }) => {
+    dispatch(cellsLoaded(await listPinCells(session().database, projectId, grid)));
+  };
+}
+
+/** Where a pin dropped at this moment goes. */
+export function takePlace(): Thunk<Place | null> {
+  return async (_dispatch, getState, { device }) => {
+    const { fix, isFollowing, crosshair } = getState().map;
+    if (!isFollowing || !fix) return crosshair;
+    const { lat, lon, accuracyMetres } = fix;
+    if (isStaleFix(fix, device.clock.now())) return { lat, lon, weakFix: { accuracyMetres: null } };
+    return isWeakFix(fix) ? { lat, lon, weakFix: { accuracyMetres } } : { lat, lon };
+  };
+}
