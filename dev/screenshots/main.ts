@@ -1,0 +1,98 @@
+import { mkdir, readdir, readFile } from "node:fs/promises";
+import path from "node:path";
+import { parseArgs } from "node:util";
+import type { Browser } from "playwright-core";
+import { launchChromium } from "../browser/chromium";
+import { openPreviewPhone, signIn, type Addresses } from "../browser/previewPhone";
+import { servePreview } from "../browser/servePreview";
+import { dropDatabase } from "../postgres";
+import { SAMPLE_PASSWORD, sampleCompany } from "../sampleJob/people";
+import { buildSampleServer } from "../sampleJob/server";
+import type { Tour } from "./tour";
+
+const SIZES: Record<string, { width: number; height: number }> = {
+  phone: { width: 360, height: 640 },
+  tablet: { width: 1180, height: 820 },
+  upright: { width: 820, height: 1180 },
+};
+const SETTLE_MS = 500;
+
+const { values: options, positionals: chosenTours } = parseArgs({
+  allowPositionals: true,
+  options: {
+    sizes: { type: "string", default: "phone,tablet" },
+    languages: { type: "string", default: "en" },
+    out: { type: "string", default: "dist/screenshots" },
+    // The address of a preview that is already running, which saves building one.
+    preview: { type: "string" },
+  },
+});
+
+async function walk(
+  browser: Browser,
+  addresses: Addresses,
+  name: string,
+  size: string,
+  language: string,
+): Promise<void> {
+  const tour: Tour = (await import(`./tours/${name}`))[name];
+  const words = JSON.parse(
+    await readFile(path.join(__dirname, `../../mobile/locales/${language}.json`), "utf8"),
+  );
+  const folder = path.join(options.out, `${size}-${language}`);
+  await mkdir(folder, { recursive: true });
+
+  const page = await openPreviewPhone(browser, addresses, {
+    viewport: SIZES[size],
+    locale: `${language}-US`,
+    timezoneId: "America/Chicago",
+  });
+  page.on("pageerror", console.error);
+
+  async function shoot(picture: string): Promise<void> {
+    await page.waitForTimeout(SETTLE_MS);
+    await page.screenshot({
+      path: path.join(folder, `${picture}.png`),
+      style: "details { display: none }",
+    });
+  }
+
+  try {
+    await signIn(page, `${tour.role}@${sampleCompany.domain}`, SAMPLE_PASSWORD, words);
+    await tour.walk(page, words, shoot);
+  } catch (error) {
+    console.error(`The ${name} tour stopped at ${folder}/${name}-stopped.png`, error);
+    await shoot(`${name}-stopped`);
+    process.exitCode = 1;
+  }
+  await page.context().close();
+}
+
+async function main(): Promise<void> {
+  const database = `tackline_screenshots_${process.pid}`;
+  const server = await buildSampleServer(database, () => undefined);
+  const preview = options.preview ? null : await servePreview();
+  const addresses = {
+    previewUrl: options.preview ?? preview?.url ?? "",
+    serverUrl: await server.listen({ host: "127.0.0.1", port: 0 }),
+  };
+  const browser = await launchChromium();
+  const allTours = (await readdir(path.join(__dirname, "tours"))).map(
+    (file) => path.parse(file).name,
+  );
+
+  for (const language of options.languages.split(",")) {
+    for (const name of chosenTours.length > 0 ? chosenTours : allTours) {
+      await Promise.all(
+        options.sizes.split(",").map((size) => walk(browser, addresses, name, size, language)),
+      );
+    }
+  }
+
+  await browser.close();
+  await Promise.all([preview?.close(), server.close()]);
+  await dropDatabase(database);
+  console.log(`The pictures are in ${options.out}`);
+}
+
+void main();
