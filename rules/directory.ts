@@ -28,6 +28,9 @@ export interface Project {
   name: string;
   number: string;
   stationUnit: StationUnit;
+  /** Such as `America/Chicago`. With the hour at which its working day starts, it sets the shifts. */
+  timeZone: string;
+  dayStartHour: number;
   memberIds: string[];
   createdAt: string;
   archived: boolean;

@@ -24,7 +24,14 @@ async function seed(context: Context): Promise<void> {
     name: string,
     stationUnit: StationUnit,
   ): Promise<string> {
-    const projectId = await insertProject(pool, { companyId, number, name, stationUnit });
+    const projectId = await insertProject(pool, {
+      companyId,
+      number,
+      name,
+      stationUnit,
+      timeZone: "America/Chicago",
+      dayStartHour: 6,
+    });
     await addMembers(
       pool,
       projectId,

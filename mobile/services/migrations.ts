@@ -53,11 +53,44 @@ const pins = `
     lat REAL AS (record ->> 'lat') STORED,
     lon REAL AS (record ->> 'lon') STORED,
     result TEXT AS (coalesce(record ->> '$.gauge.result', record ->> '$.core.result')) STORED,
-    test_no INTEGER AS (record ->> '$.gauge.testNo') STORED
+    test_no INTEGER AS (record ->> '$.gauge.testNo') STORED,
+    is_test INTEGER AS (type IN ('gauge', 'core')) STORED,
+    rolling_check INTEGER AS (coalesce(record ->> '$.gauge.rollingCheck', 0)) STORED,
+    lot TEXT AS (coalesce(record ->> '$.gauge.lot', record ->> '$.core.lot')) STORED,
+    lift TEXT AS (coalesce(record ->> '$.gauge.lift', record ->> '$.core.lift')) STORED,
+    retest_of TEXT AS (coalesce(record ->> '$.gauge.retestOf', record ->> '$.core.retestOf')) STORED
   );
   CREATE INDEX pins_by_place ON pins (project_id, deleted, lat, lon, result);
   CREATE INDEX pins_by_author ON pins (project_id, deleted, type, created_by, created_at);
-  CREATE INDEX pins_by_test_no ON pins (project_id, deleted, test_no)`;
+  CREATE INDEX pins_by_test_no ON pins (project_id, deleted, test_no);
+  CREATE INDEX pins_by_time ON pins (project_id, deleted, created_at);
+  CREATE INDEX pins_by_lot ON pins (project_id, deleted, lot) WHERE lot <> '';
+  CREATE INDEX pins_failed ON pins (project_id, deleted, created_at) WHERE result = 'fail';
+  CREATE INDEX pins_by_retest ON pins (retest_of) WHERE retest_of IS NOT NULL;
+
+  CREATE TABLE mixes (${RECORD_COLUMNS});
+  CREATE TABLE shifts (${RECORD_COLUMNS})`;
+
+const media = `
+  CREATE TABLE notes (${RECORD_COLUMNS}, pin_id TEXT AS (record ->> 'pinId') STORED);
+  CREATE INDEX notes_by_time ON notes (project_id, deleted, created_at);
+  CREATE INDEX notes_by_pin ON notes (pin_id);
+
+  CREATE TABLE photos (
+    ${RECORD_COLUMNS},
+    pin_id TEXT AS (record ->> 'pinId') STORED,
+    note_id TEXT AS (record ->> 'noteId') STORED,
+    taken_at TEXT AS (record ->> 'takenAt') STORED
+  );
+  CREATE INDEX photos_by_time ON photos (project_id, deleted, taken_at);
+  CREATE INDEX photos_by_pin ON photos (pin_id);
+  CREATE INDEX photos_by_note ON photos (note_id);
+
+  CREATE TABLE documents (${RECORD_COLUMNS}, keep_offline INTEGER NOT NULL DEFAULT 0)`;
+
+const messages = `
+  CREATE TABLE messages (${RECORD_COLUMNS});
+  CREATE TABLE alerts (${RECORD_COLUMNS})`;
 
 /** In order. A released entry is never changed: add another. */
-export const migrations = [sync, pins];
+export const migrations = [sync, pins, media, messages];

@@ -33,7 +33,7 @@ const SQL = {
     ) AS cells`,
   within: `SELECT record FROM pins WHERE ${IN_VIEW} ORDER BY created_at DESC`,
   newest:
-    "SELECT record FROM pins WHERE rowid = (SELECT max(rowid) FROM pins WHERE project_id = ? AND deleted = 0)",
+    "SELECT record FROM pins WHERE project_id = ? AND deleted = 0 ORDER BY created_at DESC LIMIT 1",
   // An unsent pin is the latest whatever its time, which the server has not corrected yet.
   latestBy: `
     SELECT record FROM pins WHERE id = coalesce(

@@ -4,7 +4,14 @@ import type { Sql } from "./database";
 
 const TABLES: Record<Entity, string> = {
   alignment: "alignments",
+  mix: "mixes",
+  shift: "shifts",
   pin: "pins",
+  note: "notes",
+  photo: "photos",
+  document: "documents",
+  message: "messages",
+  alert: "alerts",
 };
 
 const SQL = {

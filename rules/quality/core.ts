@@ -1,21 +1,20 @@
 import Big from "big.js";
-import { judgeCompaction, roundToTenth, type Verdict } from "./verdict";
+import { judgeCompaction, roundToTenth, type SpecLimits, type Verdict } from "./verdict";
 
-export interface CoreNumbers {
+export interface CoreNumbers extends SpecLimits {
   bulkSG: number;
   maxSG: number;
-  specMinPct?: number;
 }
 
 export interface CoreOutcome extends Verdict {
   airVoidsPct: number;
 }
 
-export function evaluateCore({ bulkSG, maxSG, specMinPct }: CoreNumbers): CoreOutcome {
+export function evaluateCore({ bulkSG, maxSG, ...limits }: CoreNumbers): CoreOutcome {
   const compaction = Big(bulkSG).times(100).div(maxSG);
   return {
     airVoidsPct: roundToTenth(Big(100).minus(compaction)),
-    ...judgeCompaction(compaction, specMinPct),
+    ...judgeCompaction(compaction, limits),
   };
 }
 

@@ -29,3 +29,18 @@ test("a stricter minimum fails a reading that 92 would pass", () => {
     evaluateGauge({ wetDensity: 145, moisturePct: 5, targetDensity: 145, specMinPct: 96 }).result,
   ).toBe("fail");
 });
+
+test.each([
+  ["asphalt", 93.5],
+  ["soil", 88.7],
+])("145.0 at 5.5 %% moisture against 155.0 on %s is %p %%", (material, compactionPct) => {
+  expect(
+    evaluateGauge({ wetDensity: 145, moisturePct: 5.5, targetDensity: 155, material }),
+  ).toMatchObject({ compactionPct });
+});
+
+test("a reading over the maximum fails", () => {
+  expect(
+    evaluateGauge({ wetDensity: 152, moisturePct: 0, targetDensity: 155, specMaxPct: 97 }).result,
+  ).toBe("fail");
+});

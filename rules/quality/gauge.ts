@@ -1,37 +1,31 @@
 import Big from "big.js";
-import { judgeCompaction, roundToTenth, type Verdict } from "./verdict";
+import type { Material } from "../records/mix";
+import { judgeCompaction, roundToTenth, type SpecLimits, type Verdict } from "./verdict";
 
-export interface GaugeNumbers {
+export interface GaugeNumbers extends SpecLimits {
   wetDensity: number;
   moisturePct: number;
   targetDensity: number;
-  specMinPct?: number;
+  material?: Material | null;
 }
 
 export interface GaugeOutcome extends Verdict {
   dryDensity: number;
 }
 
-function wetToDryRatio(moisturePct: number): Big {
-  return Big(moisturePct).div(100).plus(1);
+/** On asphalt the gauge takes the binder's hydrogen for water, so the wet density is the true one. */
+function wetToDryRatio({ moisturePct, material }: GaugeNumbers): Big {
+  return material === "asphalt" ? Big(1) : Big(moisturePct).div(100).plus(1);
 }
 
 /** In the unit of `wetDensity`. */
-export function dryDensityOf(wetDensity: number, moisturePct: number): number {
-  return roundToTenth(Big(wetDensity).div(wetToDryRatio(moisturePct)));
+export function dryDensityOf(numbers: GaugeNumbers): number {
+  return roundToTenth(Big(numbers.wetDensity).div(wetToDryRatio(numbers)));
 }
 
-export function evaluateGauge({
-  wetDensity,
-  moisturePct,
-  targetDensity,
-  specMinPct,
-}: GaugeNumbers): GaugeOutcome {
+export function evaluateGauge(numbers: GaugeNumbers): GaugeOutcome {
   // One division, so that the dry density's rounding never reaches the compaction.
-  const wetTarget = wetToDryRatio(moisturePct).times(targetDensity);
-  const compaction = Big(wetDensity).times(100).div(wetTarget);
-  return {
-    dryDensity: dryDensityOf(wetDensity, moisturePct),
-    ...judgeCompaction(compaction, specMinPct),
-  };
+  const wetTarget = wetToDryRatio(numbers).times(numbers.targetDensity);
+  const compaction = Big(numbers.wetDensity).times(100).div(wetTarget);
+  return { dryDensity: dryDensityOf(numbers), ...judgeCompaction(compaction, numbers) };
 }

@@ -4,6 +4,11 @@ export const DEFAULT_MIN_PCT = 92;
 
 export type Result = "pass" | "fail";
 
+export interface SpecLimits {
+  specMinPct?: number;
+  specMaxPct?: number | null;
+}
+
 export interface Verdict {
   compactionPct: number;
   result: Result;
@@ -15,7 +20,11 @@ export function roundToTenth(value: Big): number {
 }
 
 /** Pass or fail goes by the rounded figure, which is the one that the inspector reads. */
-export function judgeCompaction(exactPct: Big, specMinPct: number = DEFAULT_MIN_PCT): Verdict {
+export function judgeCompaction(
+  exactPct: Big,
+  { specMinPct = DEFAULT_MIN_PCT, specMaxPct }: SpecLimits,
+): Verdict {
   const compactionPct = roundToTenth(exactPct);
-  return { compactionPct, result: compactionPct < specMinPct ? "fail" : "pass" };
+  const isWithinLimits = compactionPct >= specMinPct && compactionPct <= (specMaxPct ?? Infinity);
+  return { compactionPct, result: isWithinLimits ? "pass" : "fail" };
 }

@@ -4,10 +4,15 @@ import { alignmentKind, type Alignment } from "./alignment";
 import type { Envelope } from "./envelope";
 import { pinKind, type Pin } from "./pin";
 
-export interface Reference {
-  entity: Entity;
-  id: string;
-}
+import { alertKind, type Alert } from "./alert";
+import { documentKind, type ProjectDocument } from "./document";
+import type { MediaFile } from "./media";
+import { messageKind, type Message } from "./message";
+import { mixKind, type Mix } from "./mix";
+import { noteKind, type Note } from "./note";
+import { photoKind, type Photo } from "./photo";
+import type { Reference } from "./reference";
+import { shiftKind, type Shift } from "./shift";
 
 /** All that sync needs to know about one kind of record. */
 export interface Kind<R extends Envelope> {
@@ -19,11 +24,19 @@ export interface Kind<R extends Envelope> {
   references?(record: R): Reference[];
   /** The only users who may see it. Null, or no function, means every member. */
   audience?(record: R): string[] | null;
+  files?(record: R): MediaFile[];
 }
 
 export interface Records {
   alignment: Alignment;
+  mix: Mix;
+  shift: Shift;
   pin: Pin;
+  note: Note;
+  photo: Photo;
+  document: ProjectDocument;
+  message: Message;
+  alert: Alert;
 }
 
 export type Entity = keyof Records;
@@ -31,7 +44,14 @@ export type Entity = keyof Records;
 /** A kind comes after the kinds that it refers to: the server writes them in this order. */
 export const kinds: Record<Entity, Kind<Envelope>> = {
   alignment: alignmentKind,
+  mix: mixKind,
+  shift: shiftKind,
   pin: pinKind,
+  note: noteKind,
+  photo: photoKind,
+  document: documentKind,
+  message: messageKind,
+  alert: alertKind,
 };
 
 export const entities = Object.keys(kinds) as Entity[];
@@ -42,4 +62,8 @@ export function referencesOf(entity: Entity, record: Envelope): Reference[] {
 
 export function audienceOf(entity: Entity, record: Envelope): string[] | null {
   return kinds[entity].audience?.(record) ?? null;
+}
+
+export function filesOf(entity: Entity, record: Envelope): MediaFile[] {
+  return kinds[entity].files?.(record) ?? [];
 }

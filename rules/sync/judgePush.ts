@@ -1,5 +1,6 @@
 import type { Envelope } from "../records/envelope";
-import { audienceOf, kinds, referencesOf, type Entity, type Reference } from "../records/kinds";
+import { audienceOf, kinds, referencesOf, type Entity } from "../records/kinds";
+import type { Reference } from "../records/reference";
 import { refusalStatus, type Refusal, type RefusalCode } from "../refusals";
 import type { Actor } from "../rights";
 import { addVersion, ancestorsOf, hasLost, hasRevision, type Lineage } from "./lineage";

@@ -16,6 +16,19 @@ export interface RecordTable extends Table {
   details?: DetailTable[];
 }
 
+const TEST_FIELDS = [
+  "compactionPct",
+  "result",
+  "specMinPct",
+  "specMaxPct",
+  "mixId",
+  "mixName",
+  "lot",
+  "lift",
+  "area",
+  "retestOf",
+];
+
 /** Each kind's own fields. The envelope's are added to all. */
 export const recordTables: Record<Entity, RecordTable> = {
   alignment: { name: "alignments", fields: ["unit", "vertices"] },
@@ -28,16 +41,15 @@ export const recordTables: Record<Entity, RecordTable> = {
         field: "gauge",
         ownerKey: "pinId",
         fields: [
+          ...TEST_FIELDS,
           "testNo",
-          "lift",
+          "material",
+          "rollingCheck",
           "depthIn",
           "wetDensity",
           "moisturePct",
           "dryDensity",
           "targetDensity",
-          "compactionPct",
-          "specMinPct",
-          "result",
         ],
       },
       {
@@ -45,17 +57,43 @@ export const recordTables: Record<Entity, RecordTable> = {
         field: "core",
         ownerKey: "pinId",
         fields: [
+          ...TEST_FIELDS,
           "coreId",
           "thickness",
           "bulkSG",
           "maxSG",
           "airVoidsPct",
-          "compactionPct",
-          "specMinPct",
           "labStatus",
-          "result",
         ],
       },
+    ],
+  },
+  mix: {
+    name: "mixes",
+    fields: ["name", "material", "targetDensity", "matMinPct", "jointMinPct", "maxPct"],
+  },
+  shift: {
+    name: "shifts",
+    fields: ["day", "weather", "gaugeSerial", "densityStandard", "moistureStandard"],
+  },
+  note: { name: "notes", fields: ["pinId", "kind", "text", "durationSec"] },
+  photo: {
+    name: "photos",
+    fields: ["pinId", "noteId", "recipientId", "width", "height", "takenAt", "lat", "lon"],
+  },
+  document: { name: "documents", fields: ["folder", "name", "mime", "sizeBytes"] },
+  message: { name: "messages", fields: ["recipientId", "text", "photoId", "mentionIds", "seq"] },
+  alert: {
+    name: "alerts",
+    fields: [
+      "kind",
+      "refId",
+      "name",
+      "pinType",
+      "compactionPct",
+      "station",
+      "stationUnit",
+      "count",
     ],
   },
 };

@@ -43,6 +43,8 @@ export async function createJob(server) {
       name: "Route 6 overlay",
       number: "27-114",
       stationUnit: "ft",
+      timeZone: "America/Chicago",
+      dayStartHour: 6,
     });
     await addMembers(
       sql,

@@ -36,11 +36,9 @@ export function savedLabel(pin: Pin): string {
 }
 
 /** Worked out in the user's unit: converting the stored, rounded figure would round twice. */
-export function dryDensityLabel(
-  { wetDensity, moisturePct }: GaugeNumbers,
-  units: UnitSystem,
-): string {
-  const dryDensity = dryDensityOf(fromStoredUnit(wetDensity, "density", units), moisturePct);
+export function dryDensityLabel(numbers: GaugeNumbers, units: UnitSystem): string {
+  const wetDensity = fromStoredUnit(numbers.wetDensity, "density", units);
+  const dryDensity = dryDensityOf({ ...numbers, wetDensity });
   return t("units.withUnit", {
     value: numberLabel(dryDensity, 1),
     unit: unitLabel("density", units),

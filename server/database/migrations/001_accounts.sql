@@ -54,6 +54,8 @@ CREATE TABLE projects (
   name text NOT NULL,
   number text NOT NULL,
   station_unit text NOT NULL CHECK (station_unit IN ('ft', 'm')),
+  time_zone text NOT NULL,
+  day_start_hour integer NOT NULL CHECK (day_start_hour BETWEEN 0 AND 23),
   archived boolean NOT NULL DEFAULT false,
   deleted boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL DEFAULT now()

@@ -22,7 +22,8 @@ CALL constrain_envelope('pins');
 CREATE TABLE gauge_readings (
   pin_id uuid PRIMARY KEY REFERENCES pins,
   test_no integer NOT NULL,
-  lift text NOT NULL,
+  material text CHECK (material IN ('asphalt', 'soil')),
+  rolling_check boolean NOT NULL,
   depth_in double precision,
   wet_density double precision NOT NULL,
   moisture_pct double precision NOT NULL,
@@ -30,6 +31,13 @@ CREATE TABLE gauge_readings (
   target_density double precision NOT NULL CHECK (target_density > 0),
   compaction_pct double precision NOT NULL,
   spec_min_pct double precision NOT NULL,
+  spec_max_pct double precision,
+  mix_id uuid,
+  mix_name text NOT NULL,
+  lot text NOT NULL,
+  lift text NOT NULL,
+  area text NOT NULL CHECK (area IN ('mat', 'joint')),
+  retest_of uuid REFERENCES pins,
   result text NOT NULL CHECK (result IN ('pass', 'fail'))
 );
 
@@ -42,6 +50,13 @@ CREATE TABLE core_samples (
   air_voids_pct double precision,
   compaction_pct double precision,
   spec_min_pct double precision NOT NULL,
+  spec_max_pct double precision,
+  mix_id uuid,
+  mix_name text NOT NULL,
+  lot text NOT NULL,
+  lift text NOT NULL,
+  area text NOT NULL CHECK (area IN ('mat', 'joint')),
+  retest_of uuid REFERENCES pins,
   lab_status text NOT NULL CHECK (lab_status IN ('field', 'sent', 'received')),
   result text CHECK (result IN ('pass', 'fail'))
 );

@@ -1,4 +1,4 @@
-import { coreSample, gaugeReading } from "./pin";
+import { coreSample, gaugeReading } from "./densityTests";
 
 const reading = {
   testNo: 1,
