@@ -2,6 +2,7 @@ export * from "./administration";
 export * from "./alignmentFiles/AlignmentFileError";
 export * from "./alignmentFiles/readAlignmentFile";
 export * from "./directory";
+export * from "./fileType";
 export * from "./limits";
 export * from "./numbers";
 export * from "./quality/core";

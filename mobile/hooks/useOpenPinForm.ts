@@ -13,7 +13,7 @@ const FORMS = {
 } as const;
 
 interface PinFormOpener {
-  openNew(projectId: string, type: PinType, place: Place): Promise<void>;
+  openNew(projectId: string, type: PinType, place: Place, retestOf?: Pin): Promise<void>;
   openEdit(pin: Pin): void;
 }
 
@@ -21,9 +21,9 @@ export function useOpenPinForm(): PinFormOpener {
   const navigation = useNavigation<Navigation>();
   const dispatch = useAppDispatch();
   return {
-    async openNew(projectId, type, place) {
+    async openNew(projectId, type, place, retestOf) {
       const start = await dispatch(startPinForm(projectId, type));
-      navigation.push(FORMS[type], { projectId, pinId: newId(), place, ...start });
+      navigation.push(FORMS[type], { projectId, pinId: newId(), place, retestOf, ...start });
     },
     openEdit(pin) {
       const { projectId, id, lat, lon } = pin;

@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { LatLon, Pin } from "@tackline/rules";
+import type { LatLon, Mix, Pin } from "@tackline/rules";
 
 /** Where a new pin goes. */
 export interface Place extends LatLon {
@@ -18,6 +18,8 @@ export type PinFormParams = PinParams & {
   /** The user's last pin of this type, whose settings carry over to a new one. */
   previous?: Pin | null;
   nextTestNo?: number;
+  /** The failed test that a new one repeats. */
+  retestOf?: Pin;
 };
 
 export type RouteParams = {
@@ -28,6 +30,10 @@ export type RouteParams = {
   PoiFormScreen: PinFormParams;
   GaugeFormScreen: PinFormParams;
   CoreFormScreen: PinFormParams;
+  TestsScreen: ProjectParams;
+  DailyReportScreen: ProjectParams & { day: string };
+  MixesScreen: ProjectParams;
+  MixFormScreen: ProjectParams & { mixId: string; editing?: Mix };
 };
 
 export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;

@@ -10,6 +10,8 @@ export interface Edit {
   entity: Entity;
   op: Operation;
   record: Envelope;
+  /** Sent again after a restore, so it is news to nobody. */
+  resent: boolean;
 }
 
 export interface UnreadableItem {
@@ -25,7 +27,7 @@ const pushItem = z.object({
   entity: z.enum(entities),
   op: z.enum(operations),
   payload: z.unknown(),
-  resent: z.boolean().optional(),
+  resent: z.boolean().default(false),
 });
 
 const namesItsRecord = z.object({ payload: z.object({ id }) });
@@ -74,6 +76,6 @@ export function readPush(request: PushRequest, now: number): ReadItem[] {
       createdAt: corrected(payload.data.createdAt, correctionMs, now),
       updatedAt: corrected(payload.data.updatedAt, correctionMs, now),
     };
-    return { id: sent.id, entity, op, record };
+    return { id: sent.id, entity, op, record, resent };
   });
 }
