@@ -13,6 +13,7 @@ export async function buildDevServer(options: AppOptions): Promise<FastifyInstan
       "access-control-allow-origin": origin,
       "access-control-allow-methods": "*",
       "access-control-allow-headers": "authorization, *",
+      "access-control-expose-headers": "*",
       "access-control-max-age": 600,
     });
   });

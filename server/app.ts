@@ -1,61 +1,79 @@
 import compress from "@fastify/compress";
+import multipart from "@fastify/multipart";
+import rateLimit from "@fastify/rate-limit";
 import websocket from "@fastify/websocket";
-import Fastify, { type FastifyInstance, type FastifyRequest } from "fastify";
+import Fastify, { type FastifyInstance } from "fastify";
+import type { Mailer } from "./adapters/mailer";
+import type { MediaStore } from "./adapters/mediaStore";
+import type { PushGateway } from "./adapters/push";
+import { openEventBus } from "./database/eventBus";
+import type { EventBus } from "./database/events";
 import { createPool } from "./database/pool";
-import { accountRoutes } from "./routes/accountRoutes";
+import { loggerOptions } from "./logging";
+import { addRoutes } from "./routes";
 import { answerErrorsWithRefusals } from "./routes/errors";
-import { healthRoutes } from "./routes/healthRoutes";
-import { requireSession } from "./routes/session";
-import { signInRoutes } from "./routes/signInRoutes";
-import { socketRoutes } from "./routes/socketRoutes";
-import { syncRoutes } from "./routes/syncRoutes";
-import type { Adapters, Context } from "./services/context";
-import { startSocketHub } from "./services/socketHub";
+import { DEFAULT_RATES, type Rates } from "./routes/rates";
+import { startAlertSweeper } from "./services/alertSweeper";
+import type { Context } from "./services/context";
+import { createSocketHub } from "./services/socketHub";
+
+/** What an entry point hands in. */
+export interface Adapters {
+  mailer: Mailer;
+  media: MediaStore;
+  createPushGateway(events: EventBus): PushGateway;
+}
 
 export interface AppOptions {
   databaseUrl: string;
   logLevel: string;
   adapters: Adapters;
+  /** The addresses whose `X-Forwarded-For` is believed, with commas between them. */
+  trustedProxies?: string;
+  rates?: Rates;
 }
 
+const LARGEST_BODY_BYTES = 64 * 1024;
 const LARGEST_FRAME_BYTES = 128 * 1024;
-
-/** Without the query string, which holds the socket's token. */
-function describeRequest({ method, url, ip }: FastifyRequest): Record<string, string | undefined> {
-  return { method, url: url.split("?")[0], ip };
-}
+// Without progress, not in all: a plan sheet on a weak link takes many minutes.
+const LONGEST_STALL_MS = 120_000;
 
 /** The whole server, not yet listening. The database must be migrated. */
 export async function buildApp({
   databaseUrl,
   logLevel,
-  adapters,
+  adapters: { mailer, media, createPushGateway },
+  trustedProxies,
+  rates = DEFAULT_RATES,
 }: AppOptions): Promise<FastifyInstance> {
-  const app = Fastify({ logger: { level: logLevel, serializers: { req: describeRequest } } });
-  const pool = createPool(databaseUrl, (error) =>
-    app.log.warn({ reason: error.message }, "Lost a PostgreSQL connection"),
-  );
-  const context: Context = { ...adapters, pool, log: app.log };
-  const hub = await startSocketHub(context, databaseUrl);
+  const app = Fastify({
+    logger: loggerOptions(logLevel),
+    trustProxy: trustedProxies,
+    bodyLimit: LARGEST_BODY_BYTES,
+    connectionTimeout: LONGEST_STALL_MS,
+  });
+  const { log } = app;
+
+  const handleLoss = (err: Error): void => log.warn({ err }, "Lost a PostgreSQL connection");
+  const pool = createPool(databaseUrl, handleLoss);
+  const events = await openEventBus(databaseUrl, pool, handleLoss);
+  const context: Context = { pool, mailer, media, pushGateway: createPushGateway(events), log };
+  const stopSweeper = startAlertSweeper(context);
 
   app.addHook("onClose", async () => {
-    await hub.close();
+    await stopSweeper();
+    await events.close();
     await pool.end();
   });
   app.addHook("onRequest", async (_request, reply) => {
-    reply.header("cache-control", "no-store");
+    reply.headers({ "cache-control": "no-store", "x-content-type-options": "nosniff" });
   });
   answerErrorsWithRefusals(app);
   await app.register(compress, { encodings: ["gzip"], requestEncodings: ["gzip"] });
+  await app.register(multipart);
+  await app.register(rateLimit, { global: false });
   await app.register(websocket, { options: { maxPayload: LARGEST_FRAME_BYTES } });
 
-  healthRoutes(app);
-  signInRoutes(app, context);
-  socketRoutes(app, context, hub);
-  await app.register(async (signedIn) => {
-    requireSession(signedIn, context);
-    accountRoutes(signedIn, context);
-    syncRoutes(signedIn, context);
-  });
+  await addRoutes(app, context, createSocketHub(context, events), rates);
   return app;
 }

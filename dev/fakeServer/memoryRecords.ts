@@ -44,9 +44,11 @@ export function memoryRecords(directory: Directory): MemoryRecords {
     });
     for (const change of changes) {
       const { entity, after } = change;
-      lineages.set(recordKey(entity, after.current.id), after);
       log.push(...changedHistory(change).map((version) => ({ ...version, wasCurrent: false })));
-      log.push({ entity, record: after.current, lost: false, wasCurrent: true });
+      const place = entity === "message" ? { seq: log.length + 1 } : {};
+      const current = { ...after.current, ...place };
+      lineages.set(recordKey(entity, current.id), { ...after, current });
+      log.push({ entity, record: current, lost: false, wasCurrent: true });
     }
     return { results };
   }

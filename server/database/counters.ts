@@ -1,10 +1,12 @@
-import type { User } from "@tackline/rules";
+import type { Actor, User } from "@tackline/rules";
 import type { Sql } from "./pool";
 
 export interface LockedProject {
   id: string;
   archived: boolean;
   seq: number;
+  /** Without those who are deactivated. */
+  members: Actor[];
 }
 
 export interface ProjectHead {
@@ -29,7 +31,12 @@ const COUNTERS_OF_MEMBER = `
 const SQL = {
   // Always in one order, so that two pushes cannot wait on each other.
   lock: `
-    SELECT projects.id, archived, seq ${COUNTERS_OF_MEMBER} AND project_id = ANY($2)
+    SELECT projects.id, archived, seq, (
+      SELECT coalesce(json_agg(json_build_object('id', users.id, 'role', role)), '[]')
+      FROM project_members member JOIN users ON users.id = member.user_id
+      WHERE member.project_id = projects.id AND NOT member.removed AND active
+    ) AS members
+    ${COUNTERS_OF_MEMBER} AND project_id = ANY($2)
     ORDER BY project_id FOR UPDATE OF project_counters`,
   advance: "UPDATE project_counters SET seq = $2 WHERE project_id = $1",
   heads: `
@@ -54,7 +61,7 @@ export async function lockProjects(
 }
 
 export async function advanceCounter(sql: Sql, projectId: string, seq: number): Promise<void> {
-  await sql.query(SQL.advance, [projectId, seq]);
+  await sql.query({ name: "advance counter", text: SQL.advance }, [projectId, seq]);
 }
 
 export async function getHeads(sql: Sql, user: User): Promise<Heads> {

@@ -1,73 +1,44 @@
-import type { ServerFrame } from "@tackline/rules";
-import { Client } from "pg";
+import type { Alert } from "@tackline/rules";
 import type { Sql } from "./pool";
 
 /** What one server process tells all of them. */
 export type ServerEvent =
-  { type: "frame"; userIds: string[]; frame: ServerFrame } | { type: "access"; companyId: string };
+  | { type: "nudge"; userIds: string[] }
+  | { type: "alert"; userIds: string[]; alert: Alert }
+  // By id, because one message can be longer than a notification.
+  | { type: "messages"; ids: string[] }
+  // Sent by the database's own triggers when people, projects or memberships change.
+  | { type: "access"; companyId: string }
+  // Raised within a process that may have missed events.
+  | { type: "reconnected" };
 
-export interface EventListeners {
-  onEvent(event: ServerEvent): void;
-  /** Events may have been missed while the connection was down. */
-  onConnect(): void;
-  onError(error: Error): void;
+export interface EventBus {
+  publish(events: ServerEvent[]): Promise<void>;
+  subscribe(listener: (event: ServerEvent) => void): void;
+  close(): Promise<void>;
 }
 
-const CHANNEL = "tackline";
-const RECONNECT_MS = 1000;
-// A notification holds under 8,000 bytes.
-const USERS_PER_EVENT = 150;
+export const CHANNEL = "tackline";
 
-/** Inside a transaction, the event goes out only if and when that commits. */
-export async function publish(sql: Sql, event: ServerEvent): Promise<void> {
-  await sql.query("SELECT pg_notify($1, $2)", [CHANNEL, JSON.stringify(event)]);
+// A notification holds under 8,000 bytes. These ids take half, which leaves room for an alert.
+const IDS_PER_EVENT = 100;
+
+const SQL = {
+  publish: "SELECT pg_notify($1, payload) FROM unnest($2::text[]) AS payload",
+};
+
+/** Splits ids into lists that each fit in one event. */
+export function inBatches(ids: string[]): string[][] {
+  const batches = [];
+  for (let start = 0; start < ids.length; start += IDS_PER_EVENT) {
+    batches.push(ids.slice(start, start + IDS_PER_EVENT));
+  }
+  return batches;
 }
 
-export async function publishFrame(sql: Sql, userIds: string[], frame: ServerFrame): Promise<void> {
-  for (let start = 0; start < userIds.length; start += USERS_PER_EVENT) {
-    await publish(sql, {
-      type: "frame",
-      userIds: userIds.slice(start, start + USERS_PER_EVENT),
-      frame,
-    });
-  }
-}
-
-/** Listens, through any number of PostgreSQL restarts, until the returned function is called. */
-export async function listenForEvents(
-  databaseUrl: string,
-  listeners: EventListeners,
-): Promise<() => Promise<void>> {
-  let client: Client;
-  let retry: ReturnType<typeof setTimeout> | undefined;
-
-  function reconnectSoon(): void {
-    retry = setTimeout(connect, RECONNECT_MS);
-  }
-
-  async function connect(): Promise<void> {
-    client = new Client({
-      connectionString: databaseUrl,
-      keepAlive: true,
-      connectionTimeoutMillis: 10_000,
-    });
-    client.on("error", listeners.onError);
-    client.on("notification", ({ payload = "" }) => listeners.onEvent(JSON.parse(payload)));
-    client.once("end", reconnectSoon);
-    try {
-      await client.connect();
-      await client.query(`LISTEN ${CHANNEL}`);
-      listeners.onConnect();
-    } catch (error) {
-      listeners.onError(error as Error);
-      await client.end();
-    }
-  }
-
-  await connect();
-  return async () => {
-    clearTimeout(retry);
-    client.off("end", reconnectSoon);
-    await client.end();
-  };
+/** Inside a transaction, the events go out only if and when that commits. */
+export async function publish(sql: Sql, events: ServerEvent[]): Promise<void> {
+  if (events.length === 0) return;
+  const payloads = events.map((event) => JSON.stringify(event));
+  await sql.query({ name: "publish", text: SQL.publish }, [CHANNEL, payloads]);
 }

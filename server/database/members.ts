@@ -7,8 +7,6 @@ const SQL = {
     WHERE projects.id = $1 AND users.id = ANY($2)
     ON CONFLICT (project_id, user_id) DO UPDATE SET removed = false`,
   remove: "UPDATE project_members SET removed = true WHERE project_id = $1 AND user_id = ANY($2)",
-  ofProjects:
-    "SELECT DISTINCT user_id FROM project_members WHERE project_id = ANY($1) AND NOT removed",
   lostProjects: `
     SELECT project_id FROM project_members JOIN projects ON projects.id = project_id
     WHERE user_id = $1 AND (removed OR deleted)`,
@@ -21,10 +19,6 @@ export async function addMembers(sql: Sql, projectId: string, userIds: string[])
 
 export async function removeMembers(sql: Sql, projectId: string, userIds: string[]): Promise<void> {
   await sql.query(SQL.remove, [projectId, userIds]);
-}
-
-export async function listMemberIds(sql: Sql, projectIds: string[]): Promise<string[]> {
-  return (await sql.query(SQL.ofProjects, [projectIds])).rows.map((row) => row.user_id);
 }
 
 /** Projects that the user was taken off, or that were deleted. */

@@ -1,10 +1,20 @@
-import { audienceOf, type Entity, type Envelope, type Records } from "@tackline/rules";
+import type { Entity, Envelope, Records, Reference } from "@tackline/rules";
 import type { Sql } from "./pool";
 import { recordTables } from "./recordTables";
 import { ENVELOPE_FIELDS, recordJson, upsertRows } from "./tableSql";
 
 /** With its place in the project's order of changes. */
 export type Sequenced<T> = T & { seq: number };
+
+/** A null audience is every member of the project. */
+export type StoredRecord = Sequenced<Envelope> & { audience: string[] | null };
+
+/** A record, and how one user stands to its project. */
+export interface RecordStanding {
+  record: Envelope;
+  isMember: boolean;
+  isArchived: boolean;
+}
 
 export async function findRecords<E extends Entity>(
   sql: Sql,
@@ -17,16 +27,32 @@ export async function findRecords<E extends Entity>(
   return rows.map((row) => row.record);
 }
 
+export async function findStanding(
+  sql: Sql,
+  userId: string,
+  { entity, id }: Reference,
+): Promise<RecordStanding | undefined> {
+  const table = recordTables[entity];
+  const text = `
+    SELECT ${recordJson(table)} AS record, archived AS "isArchived", NOT projects.deleted AND EXISTS (
+      SELECT FROM project_members WHERE project_id = projects.id AND user_id = $2 AND NOT removed
+    ) AS "isMember"
+    FROM ${table.name} JOIN projects ON projects.id = project_id WHERE ${table.name}.id = $1`;
+  return (await sql.query({ name: `standing ${entity}`, text }, [id, userId])).rows[0];
+}
+
+/** Moves a record in the order of changes, so that phones pull it again. */
+export async function setSeq(sql: Sql, { entity, id }: Reference, seq: number): Promise<void> {
+  await sql.query(`UPDATE ${recordTables[entity].name} SET seq = $2 WHERE id = $1`, [id, seq]);
+}
+
 export async function storeRecords(
   sql: Sql,
   entity: Entity,
-  records: Sequenced<Envelope>[],
+  records: StoredRecord[],
 ): Promise<void> {
   const { name, fields, details = [] } = recordTables[entity];
-  const rows: Record<string, unknown>[] = records.map((record) => ({
-    ...record,
-    audience: audienceOf(entity, record),
-  }));
+  const rows: Record<string, unknown>[] = records;
   const allFields = new Set([...ENVELOPE_FIELDS, "seq", "audience", ...fields]);
   await upsertRows(sql, { name, fields: [...allFields] }, ["id"], rows);
 

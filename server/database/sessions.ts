@@ -11,6 +11,7 @@ const SQL = {
     SELECT token_hash FROM sessions JOIN users ON users.id = sessions.user_id
     WHERE token_hash = ANY($1) AND users.active`,
   remove: "DELETE FROM sessions WHERE token_hash = $1",
+  removeOfUser: "DELETE FROM sessions WHERE user_id = $1",
 };
 
 export async function insertSession(sql: Sql, tokenHash: string, userId: string): Promise<void> {
@@ -28,4 +29,8 @@ export async function filterValidSessions(sql: Sql, tokenHashes: string[]): Prom
 
 export async function deleteSession(sql: Sql, tokenHash: string): Promise<void> {
   await sql.query(SQL.remove, [tokenHash]);
+}
+
+export async function deleteSessionsOf(sql: Sql, userId: string): Promise<void> {
+  await sql.query(SQL.removeOfUser, [userId]);
 }

@@ -41,11 +41,10 @@ export async function upsertRows(
   const values = rows.map((row) =>
     Object.fromEntries(columns.map(({ field, column }) => [column, row[field]])),
   );
-  await sql.query(
-    `INSERT INTO ${name} (${quoted.join(", ")})
+  const text = `
+     INSERT INTO ${name} (${quoted.join(", ")})
      SELECT ${quoted.join(", ")} FROM json_populate_recordset(NULL::${name}, $1)
      ON CONFLICT (${key.map(columnOf).join(", ")})
-     DO UPDATE SET ${quoted.map((column) => `${column} = excluded.${column}`).join(", ")}`,
-    [JSON.stringify(values)],
-  );
+     DO UPDATE SET ${quoted.map((column) => `${column} = excluded.${column}`).join(", ")}`;
+  await sql.query({ name: `upsert ${name}`, text }, [JSON.stringify(values)]);
 }

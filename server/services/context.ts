@@ -1,14 +1,14 @@
 import type { FastifyBaseLogger } from "fastify";
 import type { Pool } from "pg";
 import type { Mailer } from "../adapters/mailer";
-
-/** What an entry point hands in. */
-export interface Adapters {
-  mailer: Mailer;
-}
+import type { MediaStore } from "../adapters/mediaStore";
+import type { PushGateway } from "../adapters/push";
 
 /** What every service works with. */
-export interface Context extends Adapters {
+export interface Context {
   pool: Pool;
+  mailer: Mailer;
+  media: MediaStore;
+  pushGateway: PushGateway;
   log: FastifyBaseLogger;
 }

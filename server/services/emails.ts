@@ -1,6 +1,13 @@
-import { CODE_LIFETIME_MINUTES, type User } from "@tackline/rules";
+import {
+  CODE_LIFETIME_MINUTES,
+  formatStation,
+  type Company,
+  type Invitation,
+  type User,
+} from "@tackline/rules";
 import { createInstance } from "i18next";
 import type { Mail } from "../adapters/mailer";
+import type { MissedAlert } from "../database/alertEmails";
 import en from "../locales/en.json";
 
 const wording = createInstance();
@@ -17,5 +24,40 @@ export function codeEmail(user: User, code: string): Mail {
     to: user.email,
     subject: t("code.subject", { code }),
     text: t("code.text", { code, minutes: CODE_LIFETIME_MINUTES }),
+  };
+}
+
+export function invitationEmail(
+  { email, language }: Invitation,
+  inviter: User,
+  company: Company,
+): Mail {
+  const t = wording.getFixedT(language, "mail");
+  return {
+    to: email,
+    subject: t("invitation.subject", { company: company.name }),
+    text: t("invitation.text", { inviter: inviter.displayName, company: company.name, email }),
+  };
+}
+
+export function failedTestEmail({ alert, recipient, project, authorName }: MissedAlert): Mail {
+  const t = wording.getFixedT(recipient.language, "mail");
+  const { name, pinType, compactionPct, station, stationUnit } = alert;
+  const result = t(pinType === "core" ? "failedTest.core" : "failedTest.gauge", {
+    name,
+    percent: Number(compactionPct),
+  });
+  const summary =
+    station === null || stationUnit === null
+      ? result
+      : t("failedTest.atStation", { result, station: formatStation(station, stationUnit, 0) });
+  return {
+    to: recipient.email,
+    subject: summary,
+    text: t("failedTest.text", {
+      summary,
+      project: `${project.number} ${project.name}`,
+      author: authorName,
+    }),
   };
 }

@@ -34,6 +34,7 @@ async function getDirectory(sql: Sql, user: User): Promise<Directory> {
 function stillHolds(cursor: Cursor, heads: Heads): boolean {
   return (
     cursor.epoch === heads.epoch &&
+    cursor.directoryVersion <= heads.directoryVersion &&
     heads.projects.every(({ shortId, seq }) => (cursor.seqs.get(shortId) ?? 0) <= seq)
   );
 }

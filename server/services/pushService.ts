@@ -2,41 +2,66 @@ import {
   isEdit,
   judgePush,
   readPush,
+  type PushContext,
   type PushReply,
   type PushRequest,
+  type ReadItem,
   type User,
 } from "@tackline/rules";
-import { lockProjects } from "../database/counters";
-import { inTransaction } from "../database/pool";
+import type { AddressedAlert } from "../adapters/push";
+import { lockProjects, type LockedProject } from "../database/counters";
+import { inTransaction, type Sql } from "../database/pool";
+import { scheduleAlertEmails } from "./alertEmailService";
+import { alertsFor, sendAlerts } from "./alertService";
 import { storeChanges } from "./changeService";
 import type { Context } from "./context";
 import { loadLineages } from "./lineageService";
+import { newsIn } from "./news";
 
-export async function push(
-  { pool }: Context,
-  user: User,
-  request: PushRequest,
-): Promise<PushReply> {
-  const items = readPush(request, Date.now());
+interface StoredPush extends PushReply {
+  raised: AddressedAlert[];
+}
+
+function projectsById(locked: LockedProject[]): PushContext["projects"] {
+  return new Map(
+    locked.map(({ id, archived, members }) => [
+      id,
+      { archived, memberIds: members.map((member) => member.id) },
+    ]),
+  );
+}
+
+async function storePush(sql: Sql, user: User, items: ReadItem[]): Promise<StoredPush> {
   const edits = items.filter(isEdit);
   const projectIds = [...new Set(edits.map((edit) => edit.record.projectId))];
 
-  return inTransaction(pool, async (sql) => {
-    // A retry that overtakes its first try waits here, and then finds its items already stored.
-    const locked = await lockProjects(sql, user.id, projectIds);
-    const { results, changes } = judgePush(items, {
-      user,
-      now: Date.now(),
-      projects: new Map(locked.map((project) => [project.id, project])),
-      lineages: await loadLineages(sql, edits),
-    });
-    for (const project of locked) {
-      await storeChanges(
-        sql,
-        project,
-        changes.filter(({ after }) => after.current.projectId === project.id),
-      );
-    }
-    return { results };
+  // A retry that overtakes its first try waits here, and then finds its items already stored.
+  const locked = await lockProjects(sql, user.id, projectIds);
+  const judged = judgePush(items, {
+    user,
+    now: Date.now(),
+    projects: projectsById(locked),
+    lineages: await loadLineages(sql, edits),
   });
+
+  const raised: AddressedAlert[] = [];
+  for (const project of locked) {
+    const changes = judged.changes.filter(({ after }) => after.current.projectId === project.id);
+    const news = newsIn(changes, edits);
+    const alerts = alertsFor(news, user, project);
+    const newMessageIds = news.messages.map(({ id }) => id);
+    await storeChanges(sql, project, { changes, alerts, newMessageIds });
+    raised.push(...alerts);
+  }
+  await scheduleAlertEmails(sql, raised);
+  return { results: judged.results, raised };
+}
+
+export async function push(context: Context, user: User, request: PushRequest): Promise<PushReply> {
+  const items = readPush(request, Date.now());
+  const { results, raised } = await inTransaction(context.pool, (sql) =>
+    storePush(sql, user, items),
+  );
+  await sendAlerts(context, raised);
+  return { results };
 }

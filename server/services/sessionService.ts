@@ -18,5 +18,5 @@ export async function authenticate({ pool }: Context, token: string): Promise<Si
 
 export async function endSession({ pool }: Context, { token, user }: SignedIn): Promise<void> {
   await deleteSession(pool, hashToken(token));
-  await publish(pool, { type: "access", companyId: user.companyId });
+  await publish(pool, [{ type: "access", companyId: user.companyId }]);
 }

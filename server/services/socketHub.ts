@@ -1,74 +1,90 @@
 import type { WebSocket } from "@fastify/websocket";
-import { SIGNED_OUT_CLOSE_CODE, type ServerFrame, type SignedIn, type User } from "@tackline/rules";
-import { listenForEvents, type ServerEvent } from "../database/events";
+import { SIGNED_OUT_CLOSE_CODE, type ServerFrame, type SignedIn } from "@tackline/rules";
+import type { EventBus, ServerEvent } from "../database/events";
+import { findAddressedMessages } from "../database/messages";
 import { filterValidSessions } from "../database/sessions";
 import type { Context } from "./context";
 import { hashToken } from "./secrets";
 
-interface Connection {
+interface Connection extends SignedIn {
   socket: WebSocket;
-  user: User;
   tokenHash: string;
 }
 
 /** The sockets of this process. Events reach them from every process, through PostgreSQL. */
 export interface SocketHub {
   add(socket: WebSocket, session: SignedIn): void;
-  close(): Promise<void>;
 }
 
-export function sendFrame(socket: WebSocket, frame: ServerFrame): void {
-  socket.send(JSON.stringify(frame));
+function broadcast(connections: Connection[], frame: ServerFrame): void {
+  const text = JSON.stringify(frame);
+  for (const { socket } of connections) socket.send(text);
 }
 
-export async function startSocketHub(
-  { pool, log }: Context,
-  databaseUrl: string,
-): Promise<SocketHub> {
-  const byUserId = new Map<string, Set<Connection>>();
+export function createSocketHub({ pool, pushGateway, log }: Context, events: EventBus): SocketHub {
+  const open = new Set<Connection>();
+  let earlierMessages = Promise.resolve();
 
-  function everyone(): Connection[] {
-    return [...byUserId.values()].flatMap((connections) => [...connections]);
+  function connectionsOf(userIds: string[]): Connection[] {
+    const wanted = new Set(userIds);
+    return [...open].filter(({ user }) => wanted.has(user.id));
   }
 
-  async function checkAgain(connections: Connection[]): Promise<void> {
+  async function closeSignedOut(connections: Connection[]): Promise<void> {
     if (connections.length === 0) return;
-    const valid = await filterValidSessions(
-      pool,
-      connections.map(({ tokenHash }) => tokenHash),
-    ).catch(() => null);
+    const tokenHashes = connections.map(({ tokenHash }) => tokenHash);
+    const valid = await filterValidSessions(pool, tokenHashes).catch(() => null);
     for (const { socket, tokenHash } of connections) {
       // Unchecked, a socket is closed plainly, and the phone is checked as it connects again.
       if (!valid) socket.close();
-      else if (valid.has(tokenHash)) sendFrame(socket, { type: "nudge" });
-      else socket.close(SIGNED_OUT_CLOSE_CODE);
+      else if (!valid.has(tokenHash)) socket.close(SIGNED_OUT_CLOSE_CODE);
+    }
+  }
+
+  async function checkAndNudge(connections: Connection[]): Promise<void> {
+    await closeSignedOut(connections);
+    broadcast(connections, { type: "nudge" });
+  }
+
+  async function deliverMessages(ids: string[]): Promise<void> {
+    if (open.size === 0) return;
+    try {
+      for (const { message, userIds } of await findAddressedMessages(pool, ids)) {
+        broadcast(connectionsOf(userIds), { type: "message.new", message });
+      }
+    } catch (error) {
+      log.warn({ err: error }, "Left new messages for phones to pull");
     }
   }
 
   function handleEvent(event: ServerEvent): void {
-    if (event.type === "access") {
-      void checkAgain(everyone().filter(({ user }) => user.companyId === event.companyId));
-      return;
-    }
-    for (const userId of event.userIds) {
-      byUserId.get(userId)?.forEach(({ socket }) => sendFrame(socket, event.frame));
+    if (event.type === "nudge") {
+      broadcast(connectionsOf(event.userIds), { type: "nudge" });
+    } else if (event.type === "messages") {
+      earlierMessages = earlierMessages.then(() => deliverMessages(event.ids));
+    } else if (event.type === "access") {
+      void checkAndNudge([...open].filter(({ user }) => user.companyId === event.companyId));
+    } else if (event.type === "reconnected") {
+      void checkAndNudge([...open]);
     }
   }
 
-  function add(socket: WebSocket, { user, token }: SignedIn): void {
-    const connection = { socket, user, tokenHash: hashToken(token) };
-    const connections = byUserId.get(user.id) ?? new Set();
-    byUserId.set(user.id, connections.add(connection));
+  function add(socket: WebSocket, session: SignedIn): void {
+    const connection = { ...session, socket, tokenHash: hashToken(session.token) };
+    const unregister = pushGateway.register(session.token, session.user.id);
+    open.add(connection);
     socket.on("close", () => {
-      connections.delete(connection);
-      if (connections.size === 0) byUserId.delete(user.id);
+      open.delete(connection);
+      unregister();
     });
+    // The session may have ended during the handshake, when no event could reach this socket.
+    void closeSignedOut([connection]);
   }
 
-  const close = await listenForEvents(databaseUrl, {
-    onEvent: handleEvent,
-    onConnect: () => void checkAgain(everyone()),
-    onError: (error) => log.warn({ err: error }, "Lost PostgreSQL's notifications"),
+  events.subscribe(handleEvent);
+  pushGateway.onReceive((alert, tokens) => {
+    const registered = [...open].filter(({ token }) => tokens.has(token));
+    broadcast(registered, { type: "alert.new", alert });
   });
-  return { add, close };
+  return { add };
 }

@@ -1,16 +1,32 @@
 import { randomUUID } from "node:crypto";
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
 import { dropDatabase, ensureDatabase } from "../../dev/postgres";
 import { buildDevServer } from "../../dev/server";
 import { fakeMailer } from "../../dev/standIns/mailer";
+import { openDiskStore } from "../../server/adapters/diskStore";
+import { createSocketPush } from "../../server/adapters/push";
 import { createPool } from "../../server/database/pool";
+import { emailMissedAlerts } from "../../server/services/alertEmailService";
 
-/** The real server, on a database of its own. */
-export async function startServer({ template = process.env.TEST_TEMPLATE, ...overrides } = {}) {
+/** The real server, on a database and a media folder of its own. */
+export async function startServer({
+  template = process.env.TEST_TEMPLATE,
+  rates,
+  ...overrides
+} = {}) {
   const database = `tackline_test_${randomUUID().slice(0, 8)}`;
   const databaseUrl = await ensureDatabase(database, template);
   const pool = createPool(databaseUrl, () => undefined);
+  const mediaFolder = await mkdtemp(path.join(tmpdir(), "tackline-media-"));
   const mails = [];
-  const adapters = { mailer: fakeMailer((mail) => mails.push(mail)), ...overrides };
+  const adapters = {
+    mailer: fakeMailer((mail) => mails.push(mail)),
+    media: await openDiskStore(mediaFolder),
+    createPushGateway: createSocketPush,
+    ...overrides,
+  };
   let app;
 
   async function listen(port) {
@@ -18,6 +34,7 @@ export async function startServer({ template = process.env.TEST_TEMPLATE, ...ove
       databaseUrl,
       logLevel: process.env.TEST_LOG_LEVEL ?? "silent",
       adapters,
+      rates,
     });
     return app.listen({ host: "127.0.0.1", port });
   }
@@ -34,8 +51,12 @@ export async function startServer({ template = process.env.TEST_TEMPLATE, ...ove
     database,
     databaseUrl,
     pool,
+    mediaFolder,
     mails,
     adapters,
+    /** Sends the failed-test emails that will be due this many seconds from now. */
+    sweepAlerts: (seconds) =>
+      emailMissedAlerts({ ...adapters, pool, log: app.log }, new Date(Date.now() + seconds * 1000)),
     /** Runs `meanwhile` while the server is down. */
     async restart(meanwhile) {
       await stop();
@@ -46,6 +67,7 @@ export async function startServer({ template = process.env.TEST_TEMPLATE, ...ove
       await stop();
       await pool.end();
       await dropDatabase(database);
+      await rm(mediaFolder, { recursive: true, force: true });
     },
   };
 }

@@ -79,7 +79,7 @@ BEGIN
   RETURN NULL;
 END $$;
 
-CREATE TRIGGER announce AFTER INSERT OR UPDATE ON users
+CREATE TRIGGER announce AFTER INSERT OR UPDATE OF email, display_name, role, language, active ON users
   FOR EACH ROW EXECUTE FUNCTION announce_directory_change();
 CREATE TRIGGER announce AFTER INSERT OR UPDATE ON projects
   FOR EACH ROW EXECUTE FUNCTION announce_directory_change();
