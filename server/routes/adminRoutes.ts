@@ -12,7 +12,8 @@ import type { Context } from "../services/context";
 import { deleteProject, listProjects, saveProject } from "../services/projectService";
 import { changeUser, inviteUser } from "../services/userService";
 
-const target = z.object({ id });
+const oneProject = z.object({ projectId: id });
+const oneUser = z.object({ userId: id });
 
 /** Give it a scope of its own: it closes the whole scope to all but admins. */
 export function adminRoutes(app: FastifyInstance, context: Context): void {
@@ -23,18 +24,19 @@ export function adminRoutes(app: FastifyInstance, context: Context): void {
   app.get("/admin/projects", async ({ session }) => ({
     projects: await listProjects(context, session.user),
   }));
-  app.put("/admin/projects/:id", ({ session, params, body }) =>
-    saveProject(context, session.user, target.parse(params).id, projectEntries.parse(body)),
-  );
-  app.delete("/admin/projects/:id", async ({ session, params }) => {
-    await deleteProject(context, session.user, target.parse(params).id);
+  app.put("/admin/projects/:projectId", ({ session, params, body }) => {
+    const { projectId } = oneProject.parse(params);
+    return saveProject(context, session.user, projectId, projectEntries.parse(body));
+  });
+  app.delete("/admin/projects/:projectId", async ({ session, params }) => {
+    await deleteProject(context, session.user, oneProject.parse(params).projectId);
     return {};
   });
 
   app.post("/admin/users", ({ session, body }) =>
     inviteUser(context, session.user, invitation.parse(body)),
   );
-  app.put("/admin/users/:id", ({ session, params, body }) =>
-    changeUser(context, session.user, target.parse(params).id, userChange.parse(body)),
+  app.put("/admin/users/:userId", ({ session, params, body }) =>
+    changeUser(context, session.user, oneUser.parse(params).userId, userChange.parse(body)),
   );
 }
