@@ -2,7 +2,7 @@
 export type FileProblem =
   | { code: "fileTooLarge"; megabytes: number }
   | { code: "tooManyPoints"; limit: number }
-  | { code: "notATable" | "tooFewPoints" | "noStationColumn" }
+  | { code: "notATable" | "tooFewPoints" | "unusableLength" | "noStationColumn" }
   | { code: "stationsFitMetres" | "stationsFitFeet" | "stationsDoNotFit" }
   | { code: "badStation" | "badLatitude" | "badLongitude"; row: number; value: string }
   | { code: "northingsAndEastings" | "unclosedQuote"; row: number }
@@ -12,7 +12,26 @@ export type FileProblem =
       distance: number;
       stationGap: number;
       unit: string;
-    };
+    }
+  | { code: "emptyFile" | "damagedFile" | "unknownFormat" | "archiveWithoutKml" }
+  | { code: "noAlignments" | "noLines" }
+  | { code: "severalAlignments"; names: string }
+  | { code: "noSuchAlignment" | "badCoordinates" | "notDegrees"; value: string }
+  | { code: "unknownUnit" | "noGeometry" | "decreasingStations" }
+  | { code: "badNumber"; attribute: string; value: string }
+  | { code: ElementFault; element: number }
+  | { code: "unsupportedElement"; element: number; value: string }
+  | { code: "badEquation"; equation: number }
+  | { code: "needsCoordinateSystem" }
+  | { code: "unknownCoordinateSystem" | "outsideZone"; system: string };
+
+/** What can be wrong with one line, curve or spiral of a LandXML alignment. */
+export type ElementFault =
+  | "curveLacksEndPoints"
+  | "lineLacksEndPoints"
+  | "curveLacksShape"
+  | "elementDoesNotFit"
+  | "gapBeforeElement";
 
 export class AlignmentFileError extends Error {
   override readonly cause: FileProblem;
@@ -22,5 +41,15 @@ export class AlignmentFileError extends Error {
     const facts = Object.entries(details).map(([name, value]) => `${name} ${value}`);
     super([code, ...facts].join(", "));
     this.cause = problem;
+  }
+}
+
+/** Runs a library's parser, whose own errors mean nothing to a foreman. */
+export function parseOrRefuse<T>(parse: () => T): T {
+  try {
+    return parse();
+  } catch (error) {
+    if (error instanceof AlignmentFileError) throw error;
+    throw new AlignmentFileError({ code: "damagedFile" });
   }
 }

@@ -1,7 +1,21 @@
-import { limits } from "../limits";
-import type { Vertex } from "../stationing/vertices";
+import type { LatLon } from "../stationing/geodesy";
+import { stationByDistance, type Vertex } from "../stationing/vertices";
 import type { StationUnit } from "../units";
 import { AlignmentFileError } from "./AlignmentFileError";
+import type { FileAlignment, FileContents, GridLine, StationedLine } from "./contents";
+import type { RankedSystem } from "./grids/rankSystems";
+
+export type {
+  DrawnLine,
+  FileAlignment,
+  FileContents,
+  GridLine,
+  StatedSystem,
+  StationedLine,
+} from "./contents";
+export type { RankedSystem } from "./grids/rankSystems";
+export { searchSystems } from "./grids/searchSystems";
+export { checkAlignmentFileSize } from "./sizes";
 
 export interface AlignmentFile {
   name: string;
@@ -10,23 +24,61 @@ export interface AlignmentFile {
 
 export interface ReadOptions {
   unit: StationUnit;
+  /** For a LandXML file that states no coordinate system. */
+  epsg?: number;
+  /** For a file that holds several. */
+  alignmentName?: string;
 }
 
-export function checkAlignmentFileSize(sizeBytes: number): void {
-  if (sizeBytes > limits.alignmentFileBytes) {
-    throw new AlignmentFileError({
-      code: "fileTooLarge",
-      megabytes: limits.alignmentFileBytes / 1024 / 1024,
-    });
+const NAMES_IN_A_MESSAGE = 10;
+
+// The parsers, proj4 and the table of zones are imported on first use, to keep the app's start quick.
+
+/** A file's alignments, of which there is at least one, and the coordinate system that it states. */
+export async function listAlignments(file: AlignmentFile): Promise<FileContents> {
+  const { readContents } = await import("./readContents");
+  return readContents(file);
+}
+
+export async function placeGridLine(line: GridLine, epsg: number): Promise<StationedLine> {
+  const { placeLine } = await import("./grids/placeLine");
+  return placeLine(line, epsg);
+}
+
+/** Every coordinate system, led by those that put the line nearest to one of the landmarks. */
+export async function listCoordinateSystems(
+  line: GridLine,
+  landmarks: LatLon[],
+): Promise<RankedSystem[]> {
+  const { rankSystems } = await import("./grids/rankSystems");
+  return rankSystems(line, landmarks);
+}
+
+function chooseAlignment(alignments: FileAlignment[], wanted?: string): FileAlignment {
+  const [chosen, another] = wanted ? alignments.filter(({ name }) => name === wanted) : alignments;
+  if (!chosen) throw new AlignmentFileError({ code: "noSuchAlignment", value: wanted ?? "" });
+  if (another) {
+    const names = alignments.slice(0, NAMES_IN_A_MESSAGE).map(({ name }) => name);
+    throw new AlignmentFileError({ code: "severalAlignments", names: names.join(", ") });
   }
+  return chosen;
 }
 
 /** Rejects with an AlignmentFileError when the file cannot be used. */
 export async function readAlignmentFile(
-  { bytes }: AlignmentFile,
-  { unit }: ReadOptions,
+  file: AlignmentFile,
+  { unit, epsg, alignmentName }: ReadOptions,
 ): Promise<Vertex[]> {
-  checkAlignmentFileSize(bytes.length);
-  const { readCsv } = await import("./csv/readCsv");
-  return readCsv(bytes, unit);
+  const { alignments, statedSystem } = await listAlignments(file);
+  const line = chooseAlignment(alignments, alignmentName).read(unit);
+  if (line.kind === "drawn") return stationByDistance(line.points, 0, unit);
+  if (line.kind === "stationed") return line.vertices;
+
+  // Converted stations would match no stake.
+  if (line.unit !== unit) {
+    throw new AlignmentFileError({ code: unit === "ft" ? "stationsFitMetres" : "stationsFitFeet" });
+  }
+  const system = statedSystem?.epsg ?? epsg;
+  if (!system) throw new AlignmentFileError({ code: "needsCoordinateSystem" });
+  return (await placeGridLine(line, system)).vertices;
 }

@@ -37,6 +37,12 @@ export function travel(from: LatLon, { metres, azimuth }: Course): Heading {
   return { lat: lat2, lon: lon2, azimuth: azi2 };
 }
 
+/** A share of 0 is `from`, and of 1 is `to`. */
+export function partWay(from: LatLon, to: LatLon, share: number): Heading {
+  const { metres, azimuth } = courseBetween(from, to);
+  return travel(from, { metres: metres * share, azimuth });
+}
+
 /** Square to the line. Right is positive. */
 export function stepAside(from: Heading, metres: number): LatLon {
   const { lat, lon } = travel(from, { metres, azimuth: from.azimuth + 90 });

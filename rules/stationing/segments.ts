@@ -1,13 +1,16 @@
-import { courseBetween, travel, type Heading, type LatLon } from "./geodesy";
-import { direction, rightOf, toVector, type Vector } from "./space";
+import { regionsOf, type Equation } from "./equations";
+import { partWay, type Heading, type LatLon } from "./geodesy";
+import { direction, metresBetween, rightOf, toVector, type Vector } from "./space";
 import { pairsOf, SAME_PLACE_METRES, type Vertex } from "./vertices";
 
 /** A piece of the alignment short enough to treat as straight in space. */
 export interface Segment {
-  start: Heading;
+  start: LatLon;
   end: LatLon;
   startStation: number;
   endStation: number;
+  /** How many equations lie behind it. */
+  region: number;
   metres: number;
   origin: Vector;
   forward: Vector;
@@ -17,28 +20,27 @@ export interface Segment {
 // Over this length a chord and the ellipsoid give the same station to a thousandth of a foot.
 const LONGEST_SEGMENT_METRES = 100;
 
-function segmentsBetween(from: Vertex, to: Vertex): Segment[] {
-  const course = courseBetween(from, to);
-  // Two vertices at one place are a station equation: the station jumps, and no road lies between.
-  if (course.metres < SAME_PLACE_METRES) return [];
+function segmentsBetween(from: Vertex, to: Vertex, region: number): Segment[] {
+  const wholeMetres = metresBetween(from, to);
+  if (wholeMetres < SAME_PLACE_METRES) return [];
 
-  const count = Math.ceil(course.metres / LONGEST_SEGMENT_METRES);
-  const metres = course.metres / count;
+  const count = Math.ceil(wholeMetres / LONGEST_SEGMENT_METRES);
   const stationAfter = (pieces: number): number =>
     from.station + ((to.station - from.station) * pieces) / count;
 
   const segments: Segment[] = [];
-  let start: Heading = { lat: from.lat, lon: from.lon, azimuth: course.azimuth };
-  for (let piece = 0; piece < count; piece++) {
-    const end = travel(start, { metres, azimuth: start.azimuth });
+  let start: LatLon = from;
+  for (let piece = 1; piece <= count; piece++) {
+    const end = piece === count ? to : partWay(from, to, piece / count);
     const origin = toVector(start);
     const forward = direction(origin, toVector(end));
     segments.push({
       start,
       end,
-      startStation: stationAfter(piece),
-      endStation: stationAfter(piece + 1),
-      metres,
+      startStation: stationAfter(piece - 1),
+      endStation: stationAfter(piece),
+      region,
+      metres: wholeMetres / count,
       origin,
       forward,
       right: rightOf(forward, origin),
@@ -49,11 +51,23 @@ function segmentsBetween(from: Vertex, to: Vertex): Segment[] {
 }
 
 export function toSegments(vertices: Vertex[]): Segment[] {
-  return pairsOf(vertices).flatMap(([from, to]) => segmentsBetween(from, to));
+  return regionsOf(vertices).flatMap((part, region) =>
+    pairsOf(part).flatMap(([from, to]) => segmentsBetween(from, to, region)),
+  );
 }
 
 export function headingAt(segment: Segment, station: number): Heading {
   const span = segment.endStation - segment.startStation;
   const share = span === 0 ? 0 : (station - segment.startStation) / span;
-  return travel(segment.start, { metres: segment.metres * share, azimuth: segment.start.azimuth });
+  return partWay(segment.start, segment.end, share);
+}
+
+export function equationsOf(segments: Segment[]): (Equation & Heading)[] {
+  return pairsOf(segments)
+    .filter(([behind, onward]) => behind.region !== onward.region)
+    .map(([behind, onward]) => ({
+      ...headingAt(onward, onward.startStation),
+      back: behind.endStation,
+      ahead: onward.startStation,
+    }));
 }

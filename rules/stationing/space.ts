@@ -1,5 +1,5 @@
 import { Constants } from "geographiclib-geodesic";
-import { RADIANS_PER_DEGREE, type LatLon } from "./geodesy";
+import { courseBetween, RADIANS_PER_DEGREE, type LatLon } from "./geodesy";
 
 /** Metres from the earth's centre. */
 export interface Vector {
@@ -20,6 +20,17 @@ export function toVector({ lat, lon }: LatLon): Vector {
     y: fromAxis * Math.sin(lon * RADIANS_PER_DEGREE),
     z: normalRadius * (1 - ECCENTRICITY_SQUARED) * sinLat,
   };
+}
+
+// Up to here a chord is within a thousandth of a millimetre of the way over the ellipsoid.
+const LONGEST_CHORD_METRES = 1000;
+
+/** On the ellipsoid. Most of a line's steps are short, and a chord costs far less than a geodesic. */
+export function metresBetween(from: LatLon, to: LatLon): number {
+  const a = toVector(from);
+  const b = toVector(to);
+  const chord = Math.hypot(b.x - a.x, b.y - a.y, b.z - a.z);
+  return chord < LONGEST_CHORD_METRES ? chord : courseBetween(from, to).metres;
 }
 
 /** Of length 1. */

@@ -1,19 +1,15 @@
 import { metresPer, type StationUnit } from "../units";
-import {
-  boundsOf,
-  courseBetween,
-  isWithin,
-  stepAside,
-  type Bounds,
-  type Heading,
-  type LatLon,
-} from "./geodesy";
+import { ROUNDING, type Equation } from "./equations";
+import { boundsOf, isWithin, type Bounds, type Heading, type LatLon } from "./geodesy";
 import { locate, type StationOffset } from "./locate";
+import { occurrencesOf, type Occurrence } from "./occurrences";
 import { indexSegments, type SegmentIndex } from "./segmentIndex";
-import { headingAt, toSegments, type Segment } from "./segments";
+import { equationsOf, headingAt, toSegments, type Segment } from "./segments";
 import type { Vertex } from "./vertices";
 
+export { addEquation, isJump, removeEquation, type Equation } from "./equations";
 export { FARTHEST_OFFSET, type StationOffset } from "./locate";
+export type { Occurrence } from "./occurrences";
 
 export interface Tick extends Heading {
   station: number;
@@ -24,32 +20,18 @@ export interface Stationing {
   firstStation: number;
   lastStation: number;
   bounds: Bounds;
+  /** In the order that the road meets them. */
+  equations: (Equation & Heading)[];
   /** Null when the point is off the alignment. */
   locate(point: LatLon): StationOffset | null;
   /** Every place with this station: none if the line lacks it, and two if an equation repeats it. */
   pointsAt(station: number, offset?: number): LatLon[];
+  /** The same places, with the region that each is in. */
+  occurrencesOf(station: number, offset?: number): Occurrence[];
   /** The stations in view that are multiples of `interval`. */
   ticksWithin(view: Bounds, interval: number): Tick[];
   /** The unbroken stretches of the line that are in view. */
   stretchesWithin(view: Bounds): LatLon[][];
-}
-
-// A station is shown rounded, and typing what is shown for the line's end must find it.
-const ROUNDING = 0.005;
-const ONE_PLACE_METRES = 0.05;
-
-function headingsAt(segments: Segment[], station: number): Heading[] {
-  const headings: Heading[] = [];
-  for (const segment of segments) {
-    const low = Math.min(segment.startStation, segment.endStation);
-    const high = Math.max(segment.startStation, segment.endStation);
-    if (station < low - ROUNDING || station > high + ROUNDING) continue;
-
-    const heading = headingAt(segment, station);
-    const last = headings.at(-1);
-    if (!last || courseBetween(last, heading).metres > ONE_PLACE_METRES) headings.push(heading);
-  }
-  return headings;
 }
 
 function runsWithin(index: SegmentIndex, view: Bounds): Segment[][] {
@@ -86,16 +68,17 @@ function pointsOf(run: Segment[]): LatLon[] {
 
 export function createStationing(vertices: Vertex[], unit: StationUnit): Stationing {
   const index = indexSegments(toSegments(vertices));
+  const find = (station: number, offset: number = 0): Occurrence[] =>
+    occurrencesOf(index.segments, station, offset * metresPer[unit]);
   return {
     unit,
     firstStation: vertices[0]?.station ?? 0,
     lastStation: vertices.at(-1)?.station ?? 0,
     bounds: boundsOf(vertices),
+    equations: equationsOf(index.segments),
     locate: (point) => locate(index, unit, point),
-    pointsAt: (station, offset = 0) =>
-      headingsAt(index.segments, station).map((heading) =>
-        stepAside(heading, offset * metresPer[unit]),
-      ),
+    pointsAt: (station, offset) => find(station, offset).map(({ point }) => point),
+    occurrencesOf: find,
     ticksWithin: (view, interval) =>
       runsWithin(index, view)
         .flatMap((run) => ticksAlong(run, interval))

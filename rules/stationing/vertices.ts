@@ -1,5 +1,6 @@
 import { metresPer, type StationUnit } from "../units";
-import { courseBetween, type LatLon } from "./geodesy";
+import type { LatLon } from "./geodesy";
+import { metresBetween } from "./space";
 
 export interface Vertex extends LatLon {
   station: number;
@@ -16,7 +17,7 @@ export function pairsOf<T>(items: T[]): [T, T][] {
 }
 
 export function lengthInMetres(points: LatLon[]): number {
-  return pairsOf(points).reduce((sum, [from, to]) => sum + courseBetween(from, to).metres, 0);
+  return pairsOf(points).reduce((sum, [from, to]) => sum + metresBetween(from, to), 0);
 }
 
 export function isUsableLine(points: LatLon[]): boolean {
@@ -34,7 +35,7 @@ export function stationByDistance(
   for (const { lat, lon } of points) {
     const last = vertices.at(-1);
     const station = last
-      ? last.station + courseBetween(last, { lat, lon }).metres / metresPer[unit]
+      ? last.station + metresBetween(last, { lat, lon }) / metresPer[unit]
       : startStation;
     vertices.push({ lat, lon, station });
   }

@@ -1,4 +1,4 @@
-import { courseBetween } from "../../stationing/geodesy";
+import { metresBetween } from "../../stationing/space";
 import { pairsOf, SAME_PLACE_METRES, type Vertex } from "../../stationing/vertices";
 import { metresPer, type StationUnit } from "../../units";
 import { AlignmentFileError } from "../AlignmentFileError";
@@ -24,7 +24,7 @@ function stepsOf(vertices: RowVertex[]): Step[] {
   return pairsOf(vertices).map(([from, to]) => ({
     from,
     to,
-    metres: courseBetween(from, to).metres,
+    metres: metresBetween(from, to),
     stationGap: to.station - from.station,
   }));
 }

@@ -1,4 +1,5 @@
 import { AlignmentFileError } from "../AlignmentFileError";
+import { columnsNamedBy, NO_COLUMN, type Columns } from "./headings";
 import { isNumeric, type TableRow } from "./table";
 
 export interface PointCells {
@@ -9,39 +10,9 @@ export interface PointCells {
   lon: string;
 }
 
-interface Columns {
-  station: number;
-  lat: number;
-  lon: number;
-}
-
-const NO_COLUMN = -1;
 const UNHEADED: Columns = { station: 0, lat: 1, lon: 2 };
 
-// The likeliest meaning comes first: an export may hold both Latitude and Northing.
-const HEADINGS: Record<keyof Columns, RegExp[]> = {
-  station: [
-    /^(sta|stn|station(s|ing)?|cha[iî]nage|estaci[oó]n|progresiva|estaca|pikieta.*|kilometra.*|пікет.*)$/,
-    /^(ch|pk|km|пк|км|dist|distance|measure)$/,
-  ],
-  lat: [/^(lat|latitude?|szeroko.*|широта)$/, /^(y|northing|north)$/],
-  lon: [/^(lon|long|lng|longitude?|d.ugo.*|довгота)$/, /^(x|easting|east)$/],
-};
-
-function columnHeaded(cells: string[], patterns: RegExp[]): number {
-  const headings = cells.map((cell) => cell.toLowerCase().split(/[\s_.,:#()[\]/-]+/));
-  const found = patterns.map((pattern) =>
-    headings.findIndex((words) => words.some((word) => pattern.test(word))),
-  );
-  return found.find((column) => column !== NO_COLUMN) ?? NO_COLUMN;
-}
-
-function columnsNamedBy({ cells }: TableRow): Columns | null {
-  const lat = columnHeaded(cells, HEADINGS.lat);
-  const lon = columnHeaded(cells, HEADINGS.lon);
-  if (lat === NO_COLUMN || lon === NO_COLUMN || lat === lon) return null;
-  return { station: columnHeaded(cells, HEADINGS.station), lat, lon };
-}
+const SUMMARY = /^((grand|sub)[ -]?)?(totals?|sum|suma|razem|разом|всього|average)\W*$/i;
 
 /** A plus sign shows a station under any heading. Other numbers might be stations or not. */
 function unheadedStationColumn({ cells }: TableRow): number {
@@ -56,14 +27,15 @@ function hasNumberIn({ cells }: TableRow, columns: number[]): boolean {
   return columns.some((column) => isNumeric(cells[column] ?? ""));
 }
 
-/** Picks out the three columns, and leaves titles, blank rows and footnotes behind. */
+/** Picks out the three columns, and leaves titles, blank rows, totals and footnotes behind. */
 export function pointCellsOf(table: TableRow[]): PointCells[] {
   const header = table.find(columnsNamedBy);
   const { lat, lon, station: headedStation } = (header && columnsNamedBy(header)) ?? UNHEADED;
   const rows = table
     .slice(header?.row ?? 0)
-    .filter((row) => hasNumberIn(row, [headedStation, lat, lon]));
-  if (!rows[0]) return [];
+    .filter((row) => hasNumberIn(row, [headedStation, lat, lon]))
+    .filter(({ cells }) => !SUMMARY.test(cells[0] ?? ""));
+  if (!rows[0]) throw new AlignmentFileError({ code: header ? "tooFewPoints" : "notATable" });
 
   const station = headedStation === NO_COLUMN ? unheadedStationColumn(rows[0]) : headedStation;
   return rows.map(({ row, cells }) => ({

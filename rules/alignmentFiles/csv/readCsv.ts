@@ -1,10 +1,10 @@
-import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
-import { limits } from "../../limits";
 import type { LatLon } from "../../stationing/geodesy";
 import { parseStation } from "../../stationing/stationText";
-import { stationByDistance, type Vertex } from "../../stationing/vertices";
 import type { StationUnit } from "../../units";
 import { AlignmentFileError } from "../AlignmentFileError";
+import type { DrawnLine, FileContents, StationedLine } from "../contents";
+import { drawnLine } from "../drawings/drawnLines";
+import { checkPointCount } from "../sizes";
 import { checkStations, type RowVertex } from "./checkStations";
 import { pointCellsOf, type PointCells } from "./columns";
 import { parseDegrees } from "./degrees";
@@ -47,15 +47,18 @@ function readVertices(rows: PointCells[]): RowVertex[] {
   });
 }
 
-export function readCsv(bytes: Uint8Array, unit: StationUnit): Vertex[] {
-  const rows = pointCellsOf(readTable(legacyHookDecode(bytes, "utf-8")));
-  if (rows.length < 2) throw new AlignmentFileError({ code: "tooFewPoints" });
-  if (rows.length > limits.alignmentVertices) {
-    throw new AlignmentFileError({ code: "tooManyPoints", limit: limits.alignmentVertices });
-  }
-
+function readLine(rows: PointCells[], unit: StationUnit): StationedLine | DrawnLine {
   const hasStations = rows.some(({ station }) => station !== null);
   return hasStations
-    ? checkStations(readVertices(rows), unit)
-    : stationByDistance(rows.map(readPlace), 0, unit);
+    ? { kind: "stationed", unit, vertices: checkStations(readVertices(rows), unit) }
+    : drawnLine(rows.map(readPlace));
+}
+
+export function readCsv(text: string): FileContents {
+  const rows = pointCellsOf(readTable(text));
+  checkPointCount(rows.length);
+  return {
+    alignments: [{ name: "", metres: null, read: (unit) => readLine(rows, unit) }],
+    statedSystem: null,
+  };
 }

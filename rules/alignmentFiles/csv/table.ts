@@ -2,6 +2,7 @@ import Papa from "papaparse";
 import { parseStation } from "../../stationing/stationText";
 import { AlignmentFileError } from "../AlignmentFileError";
 import { parseDegrees } from "./degrees";
+import { columnsNamedBy } from "./headings";
 
 export interface TableRow {
   /** As a spreadsheet numbers it. */
@@ -9,7 +10,9 @@ export interface TableRow {
   cells: string[];
 }
 
-const DELIMITERS = [";", "\t", "|", ",", " "];
+// Commas and spaces also turn up in titles and in numbers.
+const SURE_DELIMITERS = [";", "\t", "|"];
+const DELIMITERS = [...SURE_DELIMITERS, ",", " "];
 const SAMPLE_CHARACTERS = 20_000;
 
 export function isNumeric(cell: string): boolean {
@@ -31,19 +34,25 @@ function toRows(lines: string[][], delimiter: string): TableRow[] {
   });
 }
 
-function rowsWithNumbers(sample: string, delimiter: string): number {
-  const rows = toRows(Papa.parse<string[]>(sample, { delimiter }).data, delimiter);
-  return rows.filter(({ cells }) => cells.filter(isNumeric).length >= 2).length;
+function firstRows(text: string, delimiter: string): TableRow[] {
+  const sample = text.slice(0, SAMPLE_CHARACTERS);
+  return toRows(Papa.parse<string[]>(sample, { delimiter }).data, delimiter);
 }
 
-/** Title rows and decimal commas mislead Papa's own guess, so the numbers choose the delimiter. */
+function hasCoordinates({ cells }: TableRow): boolean {
+  return cells.filter(isNumeric).length >= 2;
+}
+
+/** Title rows and decimal commas mislead Papa's own guess, so the header or the numbers choose. */
 function delimiterOf(text: string): string {
-  const sample = text.slice(0, SAMPLE_CHARACTERS);
-  const scores = DELIMITERS.map((delimiter) => rowsWithNumbers(sample, delimiter));
+  const headed = SURE_DELIMITERS.find((sure) => firstRows(text, sure).some(columnsNamedBy));
+  if (headed) return headed;
+
+  const scores = DELIMITERS.map(
+    (delimiter) => firstRows(text, delimiter).filter(hasCoordinates).length,
+  );
   const best = Math.max(...scores);
-  const delimiter = DELIMITERS[scores.findIndex((score) => score > best / 2)];
-  if (delimiter === undefined) throw new AlignmentFileError({ code: "notATable" });
-  return delimiter;
+  return DELIMITERS[scores.findIndex((score) => score > best / 2)] ?? ",";
 }
 
 export function readTable(fileText: string): TableRow[] {
