@@ -1,14 +1,24 @@
 import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import {
+  checkAlignmentFileSize,
   createStationing,
+  listAlignments,
   type Alignment,
+  type FileContents,
+  type LatLon,
   type StationUnit,
   type Unstamped,
 } from "@tackline/rules";
 import type { AppState, Thunk } from ".";
 import { saveRecord } from "../services/editService";
+import { getNewestPin } from "../services/pinService";
 import { getRecord } from "../services/recordService";
 import { selectProject } from "./directorySlice";
+import { selectFix } from "./mapSlice";
+
+export interface OpenedFile extends FileContents {
+  name: string;
+}
 
 /** By project id. Null means that the project has none. */
 const initialState: Record<string, Alignment | null> = {};
@@ -57,5 +67,28 @@ export function saveAlignment(alignment: Omit<Unstamped<Alignment>, "id">): Thun
   return async (dispatch, _getState, { session }) => {
     await saveRecord(session(), "alignment", { ...alignment, id: alignment.projectId });
     await dispatch(loadAlignment(alignment.projectId));
+  };
+}
+
+/** Null when the user closes the picker. */
+export function pickAlignmentFile(): Thunk<OpenedFile | null> {
+  return async (_dispatch, _getState, { device: { filePicker } }) => {
+    // Phones disagree on the types of these files, so every file is offered and the reader decides.
+    const picked = await filePicker.pick(["*/*"]);
+    if (!picked) return null;
+
+    const { name, sizeBytes, uri } = picked;
+    checkAlignmentFileSize(sizeBytes);
+    const bytes = await filePicker.readBytes(uri);
+    return { name, ...(await listAlignments({ name, bytes })) };
+  };
+}
+
+/** Places that an imported line is likely to be near: the phone, the newest pin, the present line. */
+export function findLandmarks(projectId: string): Thunk<LatLon[]> {
+  return async (_dispatch, getState, { session }) => {
+    const pin = await getNewestPin(session().database, projectId);
+    const lineStart = selectAlignment(getState(), projectId)?.vertices[0];
+    return [selectFix(getState()), pin, lineStart].flatMap((place) => place ?? []);
   };
 }

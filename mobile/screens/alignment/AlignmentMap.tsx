@@ -1,10 +1,4 @@
-import {
-  boundsOf,
-  createStationing,
-  type LatLon,
-  type StationUnit,
-  type Vertex,
-} from "@tackline/rules";
+import { boundsOf, type LatLon, type Stationing, type Vertex } from "@tackline/rules";
 import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -12,35 +6,37 @@ import { palette } from "../../constants/theme";
 import { useDevice } from "../../hooks/useDevice";
 import { useAppSelector } from "../../hooks/useStore";
 import { useViewport } from "../../hooks/useViewport";
-import { alignmentOverlay } from "../../services/map/alignmentOverlay";
+import { previewOverlay } from "../../services/map/alignmentOverlay";
 import { NOWHERE_IN_PARTICULAR, regionShowing, workingRegion } from "../../services/map/region";
 import { selectBaseMap, selectFix } from "../../store/mapSlice";
 import type { MapHandle, MapMarker } from "../../types/map";
+import { pointsOf, type Line } from "./line";
 
 interface Props {
+  line: Line;
   vertices: Vertex[];
-  unit: StationUnit;
-  /** A line to bring into view whenever it changes. */
-  framed: LatLon[] | null;
-  tapped: LatLon[];
-  onTap?(point: LatLon): void;
+  stationing: Stationing | null;
+  onChange(line: Line): void;
 }
 
 /** The line as it would be saved. */
-export function AlignmentMap({ vertices, unit, framed, tapped, onTap }: Props): ReactNode {
+export function AlignmentMap({ line, vertices, stationing, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { MapView } = useDevice();
   const baseMap = useAppSelector(selectBaseMap);
   const fix = useAppSelector(selectFix);
   const mapRef = useRef<MapHandle>(null);
-  const frame = useMemo(() => framed && regionShowing(boundsOf(framed)), [framed]);
+  const frame = useMemo(
+    () => (line.kind === "tapped" ? null : regionShowing(boundsOf(pointsOf(line)))),
+    [line],
+  );
   const [initialRegion] = useState(frame ?? (fix ? workingRegion(fix) : NOWHERE_IN_PARTICULAR));
   const { viewport, handleLayout, handleSettle } = useViewport(initialRegion);
-  const stationing = useMemo(() => createStationing(vertices, unit), [vertices, unit]);
-  const { lines, markers } = useMemo(
-    () => alignmentOverlay(stationing, viewport),
-    [stationing, viewport],
+  const overlay = useMemo(
+    () => stationing && previewOverlay(vertices, stationing, viewport),
+    [vertices, stationing, viewport],
   );
+  const tapped = line.kind === "tapped" ? line.points : [];
   const dots = tapped.map((point, index): MapMarker => ({
     kind: "vertex",
     key: `vertex ${index}`,
@@ -52,16 +48,20 @@ export function AlignmentMap({ vertices, unit, framed, tapped, onTap }: Props): 
     if (frame) mapRef.current?.show(frame);
   }, [frame]);
 
+  function handlePress(point: LatLon): void {
+    if (line.kind === "tapped") onChange({ ...line, points: [...line.points, point] });
+  }
+
   return (
     <View style={styles.map} onLayout={handleLayout}>
       <MapView
         ref={mapRef}
         initialRegion={initialRegion}
         baseMap={baseMap}
-        lines={lines}
-        markers={[...markers, ...dots]}
+        lines={overlay?.lines ?? []}
+        markers={[...(overlay?.markers ?? []), ...dots]}
         onSettle={handleSettle}
-        onPress={onTap}
+        onPress={handlePress}
       />
     </View>
   );

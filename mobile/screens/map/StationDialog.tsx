@@ -1,7 +1,6 @@
 import {
   distance,
   FARTHEST_OFFSET,
-  formatStation,
   type LatLon,
   type Stationing,
   type StationOffset,
@@ -16,6 +15,7 @@ import { Columns } from "../../components/Columns";
 import { FormField } from "../../components/FormField";
 import { useEntryForm } from "../../hooks/useEntryForm";
 import { TEXT } from "../../services/formFields";
+import { useStationLookup } from "../alignment/useStationLookup";
 
 interface Props {
   title: string;
@@ -62,26 +62,25 @@ export function StationDialog({
       side: startOffset < 0 ? "left" : "right",
     },
   });
+  const lookup = useStationLookup(stationing);
 
   function find({ station, offset, side }: z.infer<typeof typedPlace>): void {
-    if (!stationing) return form.setError("station", t("station.none"));
-
-    const [point] = stationing.pointsAt(station, (offset ?? 0) * (side === "left" ? -1 : 1));
-    if (!point) {
-      const range = {
-        first: formatStation(stationing.firstStation, unit),
-        last: formatStation(stationing.lastStation, unit),
-      };
-      return form.setError("station", t("station.outOfRange", range));
-    }
-    onClose();
-    onFound(point);
+    lookup.find({
+      station,
+      offset: (offset ?? 0) * (side === "left" ? -1 : 1),
+      onMissing: (reason) => form.setError("station", reason),
+      onFound({ point }) {
+        onClose();
+        onFound(point);
+      },
+    });
   }
 
   function handleSubmit(): Promise<void> {
     return form.submit(find);
   }
 
+  if (lookup.question) return lookup.question;
   return (
     <AppDialog
       title={title}

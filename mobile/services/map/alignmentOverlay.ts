@@ -1,10 +1,18 @@
 import {
+  courseBetween,
   formatStation,
+  isWithin,
   METRES_PER_DEGREE,
   metresPer,
+  RADIANS_PER_DEGREE,
   stepAside,
+  travel,
+  type Equation,
+  type Heading,
   type LatLon,
   type Stationing,
+  type StationUnit,
+  type Vertex,
 } from "@tackline/rules";
 import { palette } from "../../constants/theme";
 import type { MapLine, MapMarker } from "../../types/map";
@@ -18,11 +26,15 @@ export interface Overlay {
 // Every 100 units, and sparser only where labels would run into each other.
 const TICK_INTERVALS = [100, 200, 500, 1000, 2000, 5000, 10_000, 20_000, 50_000, 100_000];
 const MOST_TICKS = 30;
+const MOST_EQUATIONS = 10;
 
 // In points on the screen.
 const TICK_SPACING = 72;
 const TICK_REACH = 11;
 const LABEL_REACH = { upright: 50, level: 28 };
+const EQUATION_REACH = 68;
+const LABEL_WIDTH = 80;
+const LABEL_HEIGHT = 26;
 const FINEST_DETAIL = 4;
 
 function thinned(points: LatLon[], metres: number): LatLon[] {
@@ -43,7 +55,45 @@ function labelReach(azimuth: number): number {
   return isLevel ? LABEL_REACH.level : LABEL_REACH.upright;
 }
 
-/** The part of the alignment that is in view, with its ticks and their labels. */
+function crossLine(key: string, at: Heading, color: string, scale: number): MapLine {
+  const points = [stepAside(at, -TICK_REACH * scale), stepAside(at, TICK_REACH * scale)];
+  return { key: `${key} ${at.lat} ${at.lon}`, points, color, width: 3 };
+}
+
+function stationLabel(label: string, at: LatLon, point: LatLon): MapMarker {
+  return { kind: "station", key: `station ${label} ${at.lat} ${at.lon}`, point, label };
+}
+
+function raised(point: LatLon, metres: number): LatLon {
+  return travel(point, { metres, azimuth: 0 });
+}
+
+/** Both stations, one over the other, across the road from the ticks' labels. */
+function equationLabels(
+  equation: Equation & Heading,
+  unit: StationUnit,
+  scale: number,
+): MapMarker[] {
+  const middle = stepAside(equation, EQUATION_REACH * scale);
+  const half = (LABEL_HEIGHT / 2) * scale;
+  return [
+    stationLabel(formatStation(equation.back, unit), equation, raised(middle, half)),
+    stationLabel(`=${formatStation(equation.ahead, unit)}`, equation, raised(middle, -half)),
+  ];
+}
+
+/** The first and last station in full, over the upper end and under the lower. */
+function endLabels(vertices: Vertex[], unit: StationUnit, viewport: Viewport): MapMarker[] {
+  const [first, last] = [vertices[0], vertices.at(-1)];
+  if (!first || !last) return [];
+  const rise = LABEL_HEIGHT * metresPerPoint(viewport) * (first.lat > last.lat ? 1 : -1);
+  return [
+    stationLabel(formatStation(first.station, unit), first, raised(first, rise)),
+    stationLabel(formatStation(last.station, unit), last, raised(last, -rise)),
+  ];
+}
+
+/** The part of the alignment that is in view, with its ticks, its equations and their labels. */
 export function alignmentOverlay(stationing: Stationing, viewport: Viewport): Overlay {
   const view = drawnBounds(viewport.region);
   const scale = metresPerPoint(viewport);
@@ -52,6 +102,9 @@ export function alignmentOverlay(stationing: Stationing, viewport: Viewport): Ov
   );
   const inView = interval ? stationing.ticksWithin(view, interval) : [];
   const ticks = inView.filter((_, index) => index % Math.ceil(inView.length / MOST_TICKS) === 0);
+  const equations = stationing.equations
+    .filter((equation) => isWithin(equation, view))
+    .slice(0, MOST_EQUATIONS);
   const stretches = stationing
     .stretchesWithin(view)
     .map((points) => thinned(points, FINEST_DETAIL * scale));
@@ -70,18 +123,40 @@ export function alignmentOverlay(stationing: Stationing, viewport: Viewport): Ov
         color: palette.waiting,
         width: 5,
       })),
-      ...ticks.map((tick) => ({
-        key: `tick ${tick.station} ${tick.lat} ${tick.lon}`,
-        points: [stepAside(tick, -TICK_REACH * scale), stepAside(tick, TICK_REACH * scale)],
-        color: palette.ink,
-        width: 3,
-      })),
+      ...ticks.map((tick) => crossLine(`tick ${tick.station}`, tick, palette.ink, scale)),
+      ...equations.map((equation) =>
+        crossLine(`equation ${equation.back}`, equation, palette.action, scale),
+      ),
     ],
-    markers: ticks.map((tick) => ({
-      kind: "station",
-      key: `station ${tick.station} ${tick.lat} ${tick.lon}`,
-      point: stepAside(tick, -labelReach(tick.azimuth) * scale),
-      label: formatStation(tick.station, stationing.unit, 0),
-    })),
+    markers: [
+      ...ticks.map((tick) =>
+        stationLabel(
+          formatStation(tick.station, stationing.unit, 0),
+          tick,
+          stepAside(tick, -labelReach(tick.azimuth) * scale),
+        ),
+      ),
+      ...equations.flatMap((equation) => equationLabels(equation, stationing.unit, scale)),
+    ],
   };
+}
+
+function overlap(one: MapMarker, other: MapMarker, scale: number): boolean {
+  const { metres, azimuth } = courseBetween(one.point, other.point);
+  const across = Math.abs(metres * Math.sin(azimuth * RADIANS_PER_DEGREE));
+  const up = Math.abs(metres * Math.cos(azimuth * RADIANS_PER_DEGREE));
+  return across < LABEL_WIDTH * scale && up < LABEL_HEIGHT * scale;
+}
+
+/** The same for a line that is about to be saved, where other labels give way to its two ends. */
+export function previewOverlay(
+  vertices: Vertex[],
+  stationing: Stationing,
+  viewport: Viewport,
+): Overlay {
+  const { lines, markers } = alignmentOverlay(stationing, viewport);
+  const ends = endLabels(vertices, stationing.unit, viewport);
+  const scale = metresPerPoint(viewport);
+  const clear = markers.filter((marker) => !ends.some((end) => overlap(marker, end, scale)));
+  return { lines, markers: [...clear, ...ends] };
 }
