@@ -1,5 +1,6 @@
 import Big from "big.js";
 import type { Material } from "../records/mix";
+import { fromStoredUnit, type UnitSystem } from "../units";
 import { judgeCompaction, roundToTenth, type SpecLimits, type Verdict } from "./verdict";
 
 export interface GaugeNumbers extends SpecLimits {
@@ -18,14 +19,15 @@ function wetToDryRatio({ moisturePct, material }: GaugeNumbers): Big {
   return material === "asphalt" ? Big(1) : Big(moisturePct).div(100).plus(1);
 }
 
-/** In the unit of `wetDensity`. */
-export function dryDensityOf(numbers: GaugeNumbers): number {
-  return roundToTenth(Big(numbers.wetDensity).div(wetToDryRatio(numbers)));
+/** Worked out in the user's unit: converting the stored, rounded figure would round twice. */
+export function dryDensityIn(numbers: GaugeNumbers, units: UnitSystem): number {
+  const wetDensity = fromStoredUnit(numbers.wetDensity, "density", units);
+  return roundToTenth(Big(wetDensity).div(wetToDryRatio(numbers)));
 }
 
 export function evaluateGauge(numbers: GaugeNumbers): GaugeOutcome {
   // One division, so that the dry density's rounding never reaches the compaction.
   const wetTarget = wetToDryRatio(numbers).times(numbers.targetDensity);
   const compaction = Big(numbers.wetDensity).times(100).div(wetTarget);
-  return { dryDensity: dryDensityOf(numbers), ...judgeCompaction(compaction, numbers) };
+  return { dryDensity: dryDensityIn(numbers, "us"), ...judgeCompaction(compaction, numbers) };
 }

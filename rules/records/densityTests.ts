@@ -34,6 +34,8 @@ export const gaugeNumbers = z.object({
   moisturePct: z.number().min(0).max(30),
   targetDensity,
   material: z.enum(materials).nullable().default(null),
+  /** Taken between roller passes. It raises no alert and counts in no statistic. */
+  rollingCheck: z.boolean().default(false),
   ...judgedBy,
 });
 
@@ -42,8 +44,6 @@ export const gaugeReading = gaugeNumbers
   .extend({
     testNo: z.int().min(1).max(999_999),
     depthIn: inches.nullable(),
-    /** Taken between roller passes. It raises no alert and counts in no statistic. */
-    rollingCheck: z.boolean().default(false),
     ...placeInTheWork,
   })
   .transform((entries) => ({ ...entries, ...evaluateGauge(entries) }));
@@ -81,3 +81,4 @@ export const coreSample = z
 
 export type GaugeReading = z.infer<typeof gaugeReading>;
 export type CoreSample = z.infer<typeof coreSample>;
+export type DensityTest = GaugeReading | CoreSample;

@@ -1,8 +1,8 @@
 import {
-  dryDensityOf,
-  fromStoredUnit,
+  dryDensityIn,
   resultOf,
   type CoreSample,
+  type DensityTest,
   type GaugeNumbers,
   type GaugeReading,
   type Pin,
@@ -13,9 +13,9 @@ import { t } from "../i18n";
 import { dotted, measureLabel, numberLabel, percentLabel, unitLabel } from "./numberLabels";
 import { coordinatesLabel, stationOffsetLabel } from "./placeLabels";
 
-const BLANK = "–";
+export const BLANK = "–";
 
-function orBlank(value: number | null, label: (value: number) => string): string {
+export function orBlank(value: number | null, label: (value: number) => string): string {
   return value === null ? BLANK : label(value);
 }
 
@@ -30,32 +30,58 @@ export function pinName({
   return title || t(`pin.type.${type}`);
 }
 
-export function savedLabel(pin: Pin): string {
+/** Null for a pin that is no test, and for a core that awaits the lab. */
+export function outcomeLabel(pin: Pick<Pin, "gauge" | "core">): string | null {
+  if (pin.gauge?.rollingCheck) return t("test.rollingCheck");
   const result = resultOf(pin);
-  return dotted(t("pin.saved", { name: pinName(pin) }), result && t(`result.${result}`));
+  return result && t(`result.${result}`);
 }
 
-/** Worked out in the user's unit: converting the stored, rounded figure would round twice. */
+export function savedLabel(pin: Pin): string {
+  return dotted(t("pin.saved", { name: pinName(pin) }), outcomeLabel(pin));
+}
+
 export function dryDensityLabel(numbers: GaugeNumbers, units: UnitSystem): string {
-  const wetDensity = fromStoredUnit(numbers.wetDensity, "density", units);
-  const dryDensity = dryDensityOf({ ...numbers, wetDensity });
   return t("units.withUnit", {
-    value: numberLabel(dryDensity, 1),
+    value: numberLabel(dryDensityIn(numbers, units), 1),
     unit: unitLabel("density", units),
   });
+}
+
+function factIf(label: string, value: string | false): Fact[] {
+  return value ? [{ label, value }] : [];
+}
+
+/** A test on a project without mixes or lots has only its minimum. */
+function mixAndLotFacts({ specMinPct, specMaxPct, mixName, lot, area }: DensityTest): Fact[] {
+  const statesArea = mixName !== "" || lot !== "" || area === "joint";
+  return [
+    { label: t("field.specMinPct"), value: percentLabel(specMinPct) },
+    ...factIf(t("test.specMaxPct"), specMaxPct !== null && percentLabel(specMaxPct)),
+    ...factIf(t("mix.title"), mixName),
+    ...factIf(t("test.lot"), lot),
+    ...factIf(t("test.areaLabel"), statesArea && t(`test.area.${area}`)),
+  ];
 }
 
 function gaugeFacts(gauge: GaugeReading, units: UnitSystem): Fact[] {
   return [
     { label: t("field.wetDensity"), value: measureLabel(gauge.wetDensity, "density", units) },
-    { label: t("field.moisturePct"), value: percentLabel(gauge.moisturePct) },
+    ...factIf(
+      t("field.moisturePct"),
+      gauge.material !== "asphalt" && percentLabel(gauge.moisturePct),
+    ),
     { label: t("field.targetDensity"), value: measureLabel(gauge.targetDensity, "density", units) },
-    { label: t("field.specMinPct"), value: percentLabel(gauge.specMinPct) },
+    ...mixAndLotFacts(gauge),
     { label: t("field.lift"), value: gauge.lift || BLANK },
     {
       label: t("field.depthIn"),
       value: orBlank(gauge.depthIn, (depth) => measureLabel(depth, "length", units)),
     },
+    ...factIf(
+      t("test.kind"),
+      gauge.rollingCheck ? t("test.rollingCheck") : gauge.mixName && t("test.acceptance"),
+    ),
   ];
 }
 
@@ -67,7 +93,8 @@ function coreFacts(core: CoreSample, units: UnitSystem): Fact[] {
       label: t("field.thickness"),
       value: orBlank(core.thickness, (inches) => measureLabel(inches, "length", units)),
     },
-    { label: t("field.specMinPct"), value: percentLabel(core.specMinPct) },
+    ...mixAndLotFacts(core),
+    ...factIf(t("field.lift"), core.lift),
     { label: t("field.labStatus"), value: t(`core.lab.${core.labStatus}`) },
   ];
 }
