@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { percentLabel } from "../services/labels/numberLabels";
+import { limitsLabel } from "../services/labels/testLabels";
 import { AppText } from "./AppText";
 import { Card } from "./Card";
 import { ResultBadge } from "./ResultBadge";
@@ -10,15 +11,19 @@ import { ResultBadge } from "./ResultBadge";
 interface Props {
   compactionPct?: number | null;
   specMinPct?: number;
+  specMaxPct?: number | null;
   /** Undefined until there are numbers to judge. */
   result?: Result | null;
+  isRollingCheck?: boolean;
   detail: string;
 }
 
 export function CompactionCard({
   compactionPct = null,
   specMinPct,
+  specMaxPct,
   result,
+  isRollingCheck,
   detail,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -28,7 +33,7 @@ export function CompactionCard({
         <AppText size="small" colour="muted">
           {specMinPct === undefined
             ? t("field.compactionPct")
-            : t("result.withMinimum", { min: percentLabel(specMinPct) })}
+            : t("test.withLimits", { limits: limitsLabel(specMinPct, specMaxPct) })}
         </AppText>
         <AppText size="display">
           {compactionPct === null ? "–" : percentLabel(compactionPct)}
@@ -37,7 +42,7 @@ export function CompactionCard({
           {detail}
         </AppText>
       </View>
-      {result !== undefined && <ResultBadge result={result} />}
+      {result !== undefined && <ResultBadge result={result} isRollingCheck={isRollingCheck} />}
     </Card>
   );
 }

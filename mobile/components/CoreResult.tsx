@@ -8,7 +8,7 @@ import { CompactionCard } from "./CompactionCard";
 export function CoreResult({ core }: { core: CoreSample | undefined }): ReactNode {
   const { t } = useTranslation();
   if (!core) return <CompactionCard detail={t("core.checkNumbers")} />;
-  const { airVoidsPct, compactionPct, specMinPct, result } = core;
+  const { airVoidsPct, compactionPct, specMinPct, specMaxPct, result } = core;
   const detail =
     airVoidsPct === null
       ? t("core.needsGravities")
@@ -17,6 +17,7 @@ export function CoreResult({ core }: { core: CoreSample | undefined }): ReactNod
     <CompactionCard
       compactionPct={compactionPct}
       specMinPct={specMinPct}
+      specMaxPct={specMaxPct}
       result={result}
       detail={detail}
     />

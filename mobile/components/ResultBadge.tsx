@@ -3,9 +3,17 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StatusBadge } from "./StatusBadge";
 
-/** A null result is a core that awaits the lab. */
-export function ResultBadge({ result }: { result: Result | null }): ReactNode {
+interface Props {
+  /** Null for a core that awaits the lab. */
+  result: Result | null;
+  /** The rollers are still at work, so it neither passes nor fails. */
+  isRollingCheck?: boolean;
+}
+
+export function ResultBadge({ result, isRollingCheck }: Props): ReactNode {
   const { t } = useTranslation();
+  if (isRollingCheck)
+    return <StatusBadge tone="action" icon="autorenew" label={t("test.rollingCheck")} />;
   if (result === "pass")
     return <StatusBadge tone="pass" icon="check-bold" label={t("result.pass")} />;
   if (result === "fail")

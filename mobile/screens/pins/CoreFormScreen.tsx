@@ -1,10 +1,4 @@
-import {
-  coreSample,
-  DEFAULT_MIN_PCT,
-  labStatuses,
-  nextCoreId,
-  type CoreSample,
-} from "@tackline/rules";
+import { coreSample, labStatuses } from "@tackline/rules";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
@@ -12,11 +6,15 @@ import { Choices } from "../../components/Choices";
 import { Columns } from "../../components/Columns";
 import { CoreResult } from "../../components/CoreResult";
 import { FormField } from "../../components/FormField";
-import { useRestoredDraft } from "../../hooks/useDraft";
-import { useEntryForm, type Typed } from "../../hooks/useEntryForm";
-import { LENGTH, PERCENT, TEXT, type FieldSpec } from "../../services/formFields";
-import type { PinFormParams, ScreenProps } from "../../types/navigation";
+import { Page } from "../../components/Page";
+import { Placeholder } from "../../components/Placeholder";
+import { LENGTH, TEXT, type FieldSpec } from "../../services/formFields";
+import { coreStart } from "../../services/testEntries";
+import type { ScreenProps } from "../../types/navigation";
+import { MixFields } from "./MixFields";
 import { PinForm } from "./PinForm";
+import { useRetestTitle } from "./useRetestTitle";
+import { useTestForm } from "./useTestForm";
 
 const GRAVITY: FieldSpec = { type: "decimal", decimals: 3 };
 const FIELDS = {
@@ -24,25 +22,26 @@ const FIELDS = {
   thickness: LENGTH,
   bulkSG: GRAVITY,
   maxSG: GRAVITY,
-  specMinPct: PERCENT,
   labStatus: TEXT,
 };
 
-function startOf({ editing, previous }: PinFormParams): Partial<CoreSample> {
-  if (editing?.core) return editing.core;
-  const { coreId, specMinPct = DEFAULT_MIN_PCT } = previous?.core ?? {};
-  return { coreId: nextCoreId(coreId), specMinPct, labStatus: "field" };
-}
-
-export function CoreFormScreen({ route }: ScreenProps<"CoreFormScreen">): ReactNode {
+export function CoreFormScreen({ route: { params } }: ScreenProps<"CoreFormScreen">): ReactNode {
   const { t } = useTranslation();
-  const start = startOf(route.params);
-  const form = useEntryForm({
+  const start = coreStart(params);
+  const form = useTestForm({
+    projectId: params.projectId,
     schema: coreSample,
     fields: FIELDS,
     start,
-    typed: useRestoredDraft<Typed>(),
   });
+  useRetestTitle(params.retestOf);
+
+  if (form.isLoading)
+    return (
+      <Page>
+        <Placeholder />
+      </Page>
+    );
   return (
     <PinForm form={form} saveLabel={t("core.save")} toContent={(core) => ({ type: "core", core })}>
       <Columns>
@@ -57,14 +56,14 @@ export function CoreFormScreen({ route }: ScreenProps<"CoreFormScreen">): ReactN
           form={form}
           name="thickness"
           label={t("field.thickness")}
-          autoFocus={!route.params.editing}
+          autoFocus={!params.editing}
         />
       </Columns>
       <Columns>
         <FormField form={form} name="bulkSG" label={t("field.bulkSG")} />
         <FormField form={form} name="maxSG" label={t("field.maxSG")} />
       </Columns>
-      <CoreResult core={coreSample.safeParse({ ...form.entries, coreId: start.coreId }).data} />
+      <CoreResult core={coreSample.safeParse({ ...form.test, coreId: start.coreId }).data} />
       <Choices
         label={t("field.labStatus")}
         options={labStatuses}
@@ -72,12 +71,28 @@ export function CoreFormScreen({ route }: ScreenProps<"CoreFormScreen">): ReactN
         value={form.texts.labStatus}
         onChange={(status) => form.setText("labStatus", status)}
       />
-      <FormField
-        form={form}
-        name="specMinPct"
-        label={t("field.specMinPct")}
-        onSubmitEditing={Keyboard.dismiss}
-      />
+      {form.usesMixes && (
+        <>
+          <MixFields form={form} />
+          <Columns>
+            <FormField form={form} name="lot" label={t("test.lot")} autoCapitalize="characters" />
+            <FormField
+              form={form}
+              name="lift"
+              label={t("field.lift")}
+              onSubmitEditing={Keyboard.dismiss}
+            />
+          </Columns>
+        </>
+      )}
+      {!form.test.mixId && (
+        <FormField
+          form={form}
+          name="specMinPct"
+          label={t("field.specMinPct")}
+          onSubmitEditing={Keyboard.dismiss}
+        />
+      )}
     </PinForm>
   );
 }

@@ -1,40 +1,48 @@
-import { DEFAULT_MIN_PCT, gaugeNumbers, gaugeReading, type GaugeReading } from "@tackline/rules";
+import { gaugeNumbers, gaugeReading } from "@tackline/rules";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { Columns } from "../../components/Columns";
 import { FormField } from "../../components/FormField";
 import { GaugeResult } from "../../components/GaugeResult";
-import { useRestoredDraft } from "../../hooks/useDraft";
-import { useEntryForm, type Typed } from "../../hooks/useEntryForm";
+import { Page } from "../../components/Page";
+import { Placeholder } from "../../components/Placeholder";
+import { Section } from "../../components/Section";
+import { SwitchRow } from "../../components/SwitchRow";
 import { COUNT, DENSITY, LENGTH, PERCENT, TEXT } from "../../services/formFields";
-import type { PinFormParams, ScreenProps } from "../../types/navigation";
+import { gaugeStart } from "../../services/testEntries";
+import type { ScreenProps } from "../../types/navigation";
+import { MixFields } from "./MixFields";
 import { PinForm } from "./PinForm";
+import { useRetestTitle } from "./useRetestTitle";
+import { useTestForm } from "./useTestForm";
 
 const FIELDS = {
   wetDensity: DENSITY,
   moisturePct: PERCENT,
   targetDensity: DENSITY,
   testNo: COUNT,
-  lift: TEXT,
   depthIn: LENGTH,
-  specMinPct: PERCENT,
+  kind: TEXT,
 };
 
-function startOf({ editing, previous, nextTestNo }: PinFormParams): Partial<GaugeReading> {
-  if (editing?.gauge) return editing.gauge;
-  const { lift, depthIn, targetDensity, specMinPct = DEFAULT_MIN_PCT } = previous?.gauge ?? {};
-  return { lift, depthIn, targetDensity, specMinPct, testNo: nextTestNo };
-}
-
-export function GaugeFormScreen({ route }: ScreenProps<"GaugeFormScreen">): ReactNode {
+export function GaugeFormScreen({ route: { params } }: ScreenProps<"GaugeFormScreen">): ReactNode {
   const { t } = useTranslation();
-  const form = useEntryForm({
+  const form = useTestForm({
+    projectId: params.projectId,
     schema: gaugeReading,
     fields: FIELDS,
-    start: startOf(route.params),
-    typed: useRestoredDraft<Typed>(),
+    start: gaugeStart(params),
   });
+  const { test } = form;
+  useRetestTitle(params.retestOf);
+
+  if (form.isLoading)
+    return (
+      <Page>
+        <Placeholder />
+      </Page>
+    );
   return (
     <PinForm
       form={form}
@@ -46,25 +54,50 @@ export function GaugeFormScreen({ route }: ScreenProps<"GaugeFormScreen">): Reac
           form={form}
           name="wetDensity"
           label={t("field.wetDensity")}
-          autoFocus={!route.params.editing}
+          autoFocus={!params.editing}
         />
-        <FormField form={form} name="moisturePct" label={t("field.moisturePct")} />
+        {test.material !== "asphalt" && (
+          <FormField form={form} name="moisturePct" label={t("field.moisturePct")} />
+        )}
       </Columns>
-      <GaugeResult numbers={gaugeNumbers.safeParse(form.entries).data} units={form.units} />
+      <GaugeResult numbers={gaugeNumbers.safeParse(test).data} units={form.units} />
+      {form.usesMixes && !test.retestOf && (
+        <Section>
+          <SwitchRow
+            title={t("test.rollingCheck")}
+            detail={t("test.rollingCheckDetail")}
+            isOn={test.kind === "rollingCheck"}
+            onChange={(isOn) => form.setText("kind", isOn ? "rollingCheck" : "")}
+          />
+        </Section>
+      )}
+      {form.usesMixes && <MixFields form={form} />}
       <Columns>
-        <FormField form={form} name="targetDensity" label={t("field.targetDensity")} />
+        {!test.mixId && (
+          <FormField form={form} name="targetDensity" label={t("field.targetDensity")} />
+        )}
+        {form.usesMixes && (
+          <FormField form={form} name="lot" label={t("test.lot")} autoCapitalize="characters" />
+        )}
         <FormField form={form} name="testNo" label={t("field.testNo")} />
       </Columns>
       <Columns>
         <FormField form={form} name="lift" label={t("field.lift")} />
-        <FormField form={form} name="depthIn" label={t("field.depthIn")} />
+        <FormField
+          form={form}
+          name="depthIn"
+          label={t("field.depthIn")}
+          onSubmitEditing={test.mixId ? Keyboard.dismiss : undefined}
+        />
       </Columns>
-      <FormField
-        form={form}
-        name="specMinPct"
-        label={t("field.specMinPct")}
-        onSubmitEditing={Keyboard.dismiss}
-      />
+      {!test.mixId && (
+        <FormField
+          form={form}
+          name="specMinPct"
+          label={t("field.specMinPct")}
+          onSubmitEditing={Keyboard.dismiss}
+        />
+      )}
     </PinForm>
   );
 }

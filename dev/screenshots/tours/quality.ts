@@ -1,0 +1,66 @@
+import type { Page } from "playwright-core";
+import { fill, shown, tap } from "../../browser/previewPhone";
+import { like, type Tour } from "../tour";
+
+async function scrollTo(page: Page, text: string | RegExp): Promise<void> {
+  await shown(page, text).evaluate((element) => element.scrollIntoView());
+}
+
+async function backToProjects(page: Page, back: string): Promise<void> {
+  while (await shown(page, back).isVisible()) await tap(page, back);
+}
+
+export const quality: Tour = {
+  role: "foreman",
+  async walk(page, words, shoot) {
+    const { common, field, gauge, lots, mix, pin, report, result, retest, shift, test, tests } =
+      words;
+    await tap(page, "Route 6 overlay", tests.title);
+    await shown(page, tests.chart).waitFor();
+    await shoot("tests");
+    await scrollTo(page, lots.title);
+    await shoot("tests-rows");
+    await tap(page, lots.title);
+    await shoot("tests-lots");
+    await tap(page, lots.title, like(tests.shiftOf));
+    await shoot("tests-shifts");
+    await tap(page, tests.all.day, tests.failing);
+    await shoot("tests-failing");
+    await tap(page, result.fail);
+    await shoot("failure-open");
+    await tap(page, retest.action);
+    await fill(page, { [field.wetDensity]: "144.8" });
+    await shoot("retest-form");
+    await tap(page, gauge.save);
+    await shown(page, retest.closed).waitFor();
+    await shoot("failure-closed");
+    await tap(page, common.back, report.title);
+    await shoot("daily-report");
+    await tap(page, shift.edit);
+    await shoot("shift-form");
+
+    await backToProjects(page, common.back);
+    await tap(page, "Airport Road widening", tests.title);
+    await shoot("tests-empty");
+    await tap(page, report.title);
+    await shoot("daily-report-empty");
+    await tap(page, common.menu, mix.listTitle);
+    await shoot("mixes-empty");
+
+    await backToProjects(page, common.back);
+    await tap(page, "Route 6 overlay", common.menu, mix.listTitle);
+    await shoot("mixes");
+    await tap(page, "SP 12.5 surface");
+    await shoot("mix-form");
+    await tap(page, common.back, common.back, pin.type.gauge, mix.none);
+    await shoot("choose-mix");
+    await tap(page, "SP 12.5 surface", test.rollingCheck);
+    await fill(page, { [field.wetDensity]: "139.2" });
+    await shoot("rolling-check");
+    await scrollTo(page, field.depthIn);
+    await shoot("gauge-form-mix");
+    await tap(page, gauge.save, pin.type.core);
+    await scrollTo(page, test.areaLabel);
+    await shoot("core-form-mix");
+  },
+};
