@@ -1,11 +1,57 @@
 import type { ExpoConfig } from "expo/config";
+import { withDangerousMod } from "expo/config-plugins";
+import { cpSync } from "node:fs";
+import path from "node:path";
 import en from "./locales/en.json";
+
+const translations = { en };
 
 const serverUrl = process.env.TACKLINE_SERVER_URL;
 if (!serverUrl) throw new Error("Set TACKLINE_SERVER_URL to the address of your Tackline server.");
 
+// Bundling for a release sets NODE_ENV. Tokens and test results must not travel in the clear.
+if (process.env.NODE_ENV === "production" && !serverUrl.startsWith("https://")) {
+  throw new Error(
+    "A release build talks HTTPS only. Set TACKLINE_SERVER_URL to an https:// address.",
+  );
+}
+
 const APP_ID = process.env.TACKLINE_APP_ID ?? "com.tackline.app";
 const STEEL_BLUE = "#1d5486";
+
+// Notifee has no config plugin, and ships its Android library inside its package.
+const NOTIFEE_LIBRARIES = path.join(
+  path.dirname(require.resolve("@notifee/react-native/package.json")),
+  "android/libs",
+);
+
+/** iOS shows these in its permission prompts. Android words its own. */
+function permissionTexts({ permission }: Pick<typeof en, "permission">): object {
+  return {
+    ios: {
+      NSLocationWhenInUseUsageDescription: permission.location,
+      NSCameraUsageDescription: permission.camera,
+      NSMicrophoneUsageDescription: permission.microphone,
+      NSPhotoLibraryUsageDescription: permission.photos,
+      NSSpeechRecognitionUsageDescription: permission.speech,
+      NSFaceIDUsageDescription: permission.faceId,
+    },
+  };
+}
+
+function withNotificationIcon(base: ExpoConfig): ExpoConfig {
+  return withDangerousMod(base, [
+    "android",
+    (modded) => {
+      const { projectRoot, platformProjectRoot } = modded.modRequest;
+      cpSync(
+        path.join(projectRoot, "assets/notification-icon.png"),
+        path.join(platformProjectRoot, "app/src/main/res/drawable-xxxhdpi/notification_icon.png"),
+      );
+      return modded;
+    },
+  ]);
+}
 
 const config: ExpoConfig = {
   name: "Tackline",
@@ -16,6 +62,9 @@ const config: ExpoConfig = {
   orientation: "default",
   userInterfaceStyle: "light",
   icon: "./assets/icon.png",
+  locales: Object.fromEntries(
+    Object.entries(translations).map(([language, words]) => [language, permissionTexts(words)]),
+  ),
   extra: { serverUrl: serverUrl.replace(/\/+$/, "") },
   ios: {
     bundleIdentifier: APP_ID,
@@ -59,8 +108,22 @@ const config: ExpoConfig = {
         iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_KEY,
       },
     ],
-    "expo-localization",
+    ["expo-localization", { supportedLocales: Object.keys(translations) }],
+    ["expo-local-authentication", { faceIDPermission: en.permission.faceId }],
+    [
+      "expo-camera",
+      {
+        cameraPermission: en.permission.camera,
+        microphonePermission: en.permission.microphone,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    ["expo-image-picker", { photosPermission: en.permission.photos }],
+    ["expo-audio", { enableBackgroundPlayback: false }],
+    ["expo-speech-recognition", { speechRecognitionPermission: en.permission.speech }],
+    "expo-background-task",
+    ["expo-build-properties", { android: { extraMavenRepos: [NOTIFEE_LIBRARIES] } }],
   ],
 };
 
-export default config;
+export default withNotificationIcon(config);

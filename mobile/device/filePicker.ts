@@ -1,5 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File } from "expo-file-system";
+import { File, FileMode } from "expo-file-system";
 import type { FilePicker } from "../types/device";
 
 export const filePicker: FilePicker = {
@@ -10,4 +10,12 @@ export const filePicker: FilePicker = {
     return asset ? { uri: asset.uri, name: asset.name, sizeBytes: new File(asset.uri).size } : null;
   },
   readBytes: (uri) => new File(uri).bytes(),
+  async readStart(uri, length) {
+    const handle = new File(uri).open(FileMode.ReadOnly);
+    try {
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  },
 };

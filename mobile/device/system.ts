@@ -1,5 +1,5 @@
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
-import { getLocales } from "expo-localization";
+import { getCalendars, getLocales } from "expo-localization";
 import { Linking } from "react-native";
 import type { System } from "../types/device";
 
@@ -11,6 +11,7 @@ const FEEDBACK = {
 export const system: System = {
   languageTags: () => getLocales().map((locale) => locale.languageTag),
   usesMetric: () => ["metric", "uk"].includes(getLocales()[0].measurementSystem ?? "us"),
+  timeZone: () => getCalendars()[0].timeZone ?? "UTC",
   openSettings: () => Linking.openSettings(),
   // Many tablets cannot vibrate, and a save is no less saved for that.
   buzz: (outcome) => void notificationAsync(FEEDBACK[outcome]).catch(() => undefined),

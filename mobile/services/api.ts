@@ -2,6 +2,8 @@ import { RefusalError, refusalStatus, type Refusal } from "@tackline/rules";
 import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
 import { gzipSync, strToU8 } from "fflate";
 import type { Clock, Device } from "../types/device";
+import type { DownloadOptions } from "../types/media";
+import type { Transfer } from "./events";
 
 /** Nothing answered, or something other than our server did. */
 export class NoSignalError extends Error {}
@@ -12,6 +14,14 @@ export class TimeoutError extends NoSignalError {}
 export interface Api {
   get<T>(path: string, params?: object): Promise<T>;
   send<T>(method: "POST" | "PUT" | "DELETE", path: string, body?: object): Promise<T>;
+  has(path: string): Promise<boolean>;
+  upload(form: FormData, onProgress: (progress: Transfer) => void): Promise<void>;
+  /** `save` writes the file straight to disk, which axios cannot. */
+  download(
+    path: string,
+    save: (url: string, options: DownloadOptions) => Promise<void>,
+    onProgress: (progress: Transfer) => void,
+  ): Promise<void>;
 }
 
 export interface Credentials {
@@ -23,7 +33,7 @@ const PATIENCE_MS = 15_000;
 const COMPRESS_ABOVE_CHARACTERS = 1000;
 
 /** Gives up after 15 s without progress, so that a slow transfer that keeps moving can finish. */
-export async function withPatience<T>(
+async function withPatience<T>(
   clock: Clock,
   transfer: (signal: AbortSignal, onProgress: () => void) => Promise<T>,
 ): Promise<T> {
@@ -54,7 +64,7 @@ function encodeBody(body: object): AxiosRequestConfig {
 }
 
 /** The body of a good reply. Throws for any other. */
-export function bodyOf<T>({ status, data }: Pick<AxiosResponse, "status" | "data">): T {
+function bodyOf<T>({ status, data }: Pick<AxiosResponse, "status" | "data">): T {
   if (status === 200 && typeof data === "object" && data !== null) return data;
   if (status === refusalStatus.signedOut) throw new RefusalError("signedOut");
   if (status === refusalStatus.tooLarge) throw new RefusalError("tooLarge");
@@ -65,10 +75,13 @@ export function bodyOf<T>({ status, data }: Pick<AxiosResponse, "status" | "data
 }
 
 export function createApi({ network, clock }: Device, credentials?: Credentials): Api {
+  const headers: Record<string, string> = credentials
+    ? { authorization: `Bearer ${credentials.token}` }
+    : {};
   const client = axios.create({
     baseURL: network.serverUrl,
     adapter: network.httpAdapter,
-    headers: credentials ? { authorization: `Bearer ${credentials.token}` } : {},
+    headers,
     validateStatus: null,
   });
 
@@ -77,7 +90,10 @@ export function createApi({ network, clock }: Device, credentials?: Credentials)
       client.request({
         ...config,
         signal,
-        onUploadProgress: onProgress,
+        onUploadProgress(event) {
+          onProgress();
+          config.onUploadProgress?.(event);
+        },
         onDownloadProgress: onProgress,
       }),
     );
@@ -95,5 +111,27 @@ export function createApi({ network, clock }: Device, credentials?: Credentials)
   return {
     get: (url, params) => call({ url, params }),
     send: (method, url, body = {}) => call({ method, url, ...encodeBody(body) }),
+    has: async (url) => (await tryOnce({ method: "HEAD", url })).status === 200,
+    upload: (data, onProgress) =>
+      call({
+        method: "POST",
+        url: "/media",
+        data,
+        // Left to itself, axios calls it a URL-encoded form, which Android refuses to send.
+        headers: { "content-type": "multipart/form-data" },
+        onUploadProgress: ({ loaded, total = 0 }) =>
+          onProgress({ doneBytes: loaded, totalBytes: total }),
+      }),
+    download: (path, save, onProgress) =>
+      withPatience(clock, (signal, keepWaiting) =>
+        save(network.serverUrl + path, {
+          headers,
+          signal,
+          onProgress(doneBytes, totalBytes) {
+            keepWaiting();
+            onProgress({ doneBytes, totalBytes });
+          },
+        }),
+      ),
   };
 }

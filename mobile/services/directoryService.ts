@@ -1,6 +1,8 @@
 import type { Directory, Project, User } from "@tackline/rules";
 import type { Sql } from "./database";
+import { removeDownloadsOfProject } from "./downloadCleanup";
 import { removeSyncedHistory } from "./historyService";
+import type { MediaFolder } from "./mediaFolder";
 import { queryRecords, removeSyncedRecords } from "./recordService";
 import { setSetting } from "./settingService";
 
@@ -17,7 +19,7 @@ const SQL = {
   markRemoved: "UPDATE projects SET removed = 1 WHERE id = ? AND NOT removed",
   people: "SELECT record FROM people ORDER BY record ->> 'displayName'",
   projects: `
-    SELECT record, removed FROM projects WHERE NOT removed OR id IN (SELECT project_id FROM outbox)
+    SELECT record, removed FROM projects WHERE NOT removed OR id IN (SELECT project_id FROM unsent)
     ORDER BY record ->> 'archived', record ->> 'createdAt' DESC`,
 };
 
@@ -25,13 +27,18 @@ export async function putPeople(sql: Sql, people: User[]): Promise<void> {
   await sql.run(SQL.putPeople, [JSON.stringify(people)]);
 }
 
-export async function putDirectory(sql: Sql, directory: Directory): Promise<void> {
+export async function putDirectory(
+  sql: Sql,
+  folder: MediaFolder,
+  directory: Directory,
+): Promise<void> {
   await setSetting(sql, "company", directory.company);
   await putPeople(sql, directory.people);
   await sql.run(SQL.putProjects, [JSON.stringify(directory.projects)]);
 
   for (const projectId of directory.removedProjectIds) {
     if ((await sql.run(SQL.markRemoved, [projectId])) === 0) continue;
+    await removeDownloadsOfProject(sql, folder, projectId);
     await removeSyncedRecords(sql, projectId);
     await removeSyncedHistory(sql, projectId);
   }

@@ -10,6 +10,7 @@ export interface Draft {
 const SQL = {
   all: "SELECT record FROM drafts ORDER BY rowid",
   put: "INSERT INTO drafts (route_key, record) VALUES (?, ?) ON CONFLICT (route_key) DO UPDATE SET record = excluded.record",
+  naming: "SELECT 1 FROM drafts WHERE instr(record, ?)",
   remove: "DELETE FROM drafts WHERE route_key = ?",
 };
 
@@ -23,4 +24,8 @@ export async function putDraft(sql: Sql, draft: Draft): Promise<void> {
 
 export async function removeDraft(sql: Sql, routeKey: string): Promise<void> {
   await sql.run(SQL.remove, [routeKey]);
+}
+
+export async function isInDraft(sql: Sql, id: string): Promise<boolean> {
+  return (await sql.all(SQL.naming, [id])).length > 0;
 }

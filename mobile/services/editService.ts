@@ -1,4 +1,11 @@
-import { kinds, type Entity, type Envelope, type Records, type Unstamped } from "@tackline/rules";
+import {
+  filesOf,
+  kinds,
+  type Entity,
+  type Envelope,
+  type Records,
+  type Unstamped,
+} from "@tackline/rules";
 import { v4 as newId } from "uuid";
 import type { Sql } from "./database";
 import type { Topic } from "./events";
@@ -10,8 +17,9 @@ import {
   removeItemsOfRecord,
   toPushItem,
 } from "./outboxService";
-import { getRecord, putRecords, removeRecord } from "./recordService";
+import { getRecord, putRecords } from "./recordService";
 import type { Session } from "./session";
+import { queueUpload } from "./uploadQueueService";
 
 /** One transaction of the user's own writing. */
 export interface Edit {
@@ -20,7 +28,7 @@ export interface Edit {
   save<E extends Entity>(entity: E, entries: Unstamped<Records[E]>): Promise<Records[E]>;
 }
 
-async function dropUnsentVersions(sql: Sql, recordId: string): Promise<void> {
+export async function dropUnsentVersions(sql: Sql, recordId: string): Promise<void> {
   await removeUnsentHistory(sql, recordId);
   await removeItemsOfRecord(sql, recordId);
 }
@@ -54,6 +62,8 @@ async function writeRecord(
   await putRecords(sql, entity, [record]);
   if (corrected) await dropUnsentVersions(sql, record.id);
   await appendItem(sql, toPushItem(entity, record), serverRecord);
+  if (!stored)
+    for (const file of filesOf(entity, record)) await queueUpload(sql, file, entity, record);
   return record;
 }
 
@@ -83,22 +93,4 @@ export function saveRecord<E extends Entity>(
   entries: Unstamped<Records[E]>,
 ): Promise<Records[E]> {
   return editRecords(session, (edit) => edit.save(entity, entries));
-}
-
-/** Gives up a record's unsent edits, and goes back to the server's version if there is one. */
-export async function discardUnsent(
-  { database, events, worker }: Session,
-  entity: Entity,
-  recordId: string,
-): Promise<void> {
-  await database.transaction(async (sql) => {
-    if ((await listItemsOfRecord(sql, recordId)).length === 0) return;
-    const serverRecord = await getServerRecord(sql, recordId);
-    await (serverRecord
-      ? putRecords(sql, entity, [serverRecord])
-      : removeRecord(sql, entity, recordId));
-    await dropUnsentVersions(sql, recordId);
-  });
-  events.emit({ type: "changed", topics: [entity, "outbox"] });
-  void worker.sync();
 }

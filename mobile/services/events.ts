@@ -9,7 +9,13 @@ export type SyncStatus =
   | { state: "synced"; at: number }
   | { state: "noSignal" | "failed"; nextTryAt: number };
 
+export interface Transfer {
+  doneBytes: number;
+  totalBytes: number;
+}
+
 export type ServiceEvent =
+  | { type: "transfer"; path: string; progress: Transfer | null }
   | { type: "changed"; topics: Topic[] }
   | { type: "sync"; status: SyncStatus }
   | { type: "signal"; hasSignal: boolean }

@@ -15,6 +15,10 @@ const SQL = {
   ofRecord:
     "SELECT entity, record, lost FROM history WHERE record_id = ? ORDER BY record ->> 'updatedAt' DESC",
   updatedBy: "SELECT entity, record, lost FROM history WHERE updated_by = ?",
+  unsettled: `
+    SELECT entity, record, lost FROM history WHERE lost AND NOT settled AND updated_by = ?
+    ORDER BY record ->> 'updatedAt'`,
+  settle: "UPDATE history SET settled = 1 WHERE record_id = ? AND lost",
   removeUnsent:
     "DELETE FROM history WHERE record_id = ?1 AND revision IN (SELECT id FROM outbox WHERE entity_id = ?1)",
   removeSynced:
@@ -56,4 +60,13 @@ export async function removeUnsentHistory(sql: Sql, recordId: string): Promise<v
 
 export async function removeSyncedHistory(sql: Sql, projectId: string): Promise<void> {
   await sql.run(SQL.removeSynced, [projectId]);
+}
+
+/** The user's versions that lost, oldest first, until they have chosen between the two. */
+export function listUnsettledLosses(sql: Sql, userId: string): Promise<PastVersion[]> {
+  return queryVersions(sql, SQL.unsettled, userId);
+}
+
+export async function settleLosses(sql: Sql, recordId: string): Promise<void> {
+  await sql.run(SQL.settle, [recordId]);
 }

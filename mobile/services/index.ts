@@ -4,6 +4,8 @@ import { DatabaseClosedError } from "./database";
 import { putPeople } from "./directoryService";
 import { createEmitter } from "./emitter";
 import type { Events } from "./events";
+import { restoreLanguage } from "./language";
+import { removePasscode } from "./passcodeService";
 import { createQueue } from "./queue";
 import { openSession, type Account, type Session } from "./session";
 
@@ -18,6 +20,8 @@ export interface Services {
   begin(signedIn: SignedIn): Promise<Session>;
   /** Forgets the token. The user's database stays, encrypted, for their next sign-in. */
   end(): Promise<void>;
+  /** One round of everything, with no screen needed. Resolves to whether all of it worked. */
+  syncInBackground(): Promise<boolean>;
 }
 
 const ACCOUNT_ITEM = "account";
@@ -46,8 +50,22 @@ export function createServices(device: Device): Services {
   async function end(): Promise<void> {
     const ending = current;
     await device.keychain.remove(ACCOUNT_ITEM);
+    await removePasscode(device.keychain);
     current = null;
+    // Without signal the server keeps a token that no phone has any more.
+    ending?.api.send("POST", "/auth/logout").catch(() => undefined);
     await ending?.close();
+    await device.notifier.clear();
+  }
+
+  async function syncInBackground(): Promise<boolean> {
+    const session = await inTurn(resume);
+    if (!session) return true;
+    await restoreLanguage(device);
+    const isSynced = await session.worker.sync();
+    await session.announcer.news.run();
+    await session.announcer.receipts.run();
+    return isSynced && session.media.uploads.run();
   }
 
   return {
@@ -60,5 +78,6 @@ export function createServices(device: Device): Services {
     resume: () => inTurn(resume),
     begin: (signedIn) => inTurn(() => begin(signedIn)),
     end: () => inTurn(end),
+    syncInBackground,
   };
 }

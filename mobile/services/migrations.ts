@@ -36,6 +36,7 @@ const sync = `
     entity TEXT NOT NULL,
     record TEXT NOT NULL,
     lost INTEGER NOT NULL DEFAULT 0,
+    settled INTEGER NOT NULL DEFAULT 0,
     record_id TEXT AS (record ->> 'id') STORED,
     revision TEXT AS (record ->> 'revision') STORED,
     project_id TEXT AS (record ->> 'projectId') STORED,
@@ -52,7 +53,9 @@ const pins = `
     type TEXT AS (record ->> 'type') STORED,
     lat REAL AS (record ->> 'lat') STORED,
     lon REAL AS (record ->> 'lon') STORED,
-    result TEXT AS (coalesce(record ->> '$.gauge.result', record ->> '$.core.result')) STORED,
+    result TEXT AS (
+      iif(rolling_check, NULL, coalesce(record ->> '$.gauge.result', record ->> '$.core.result'))
+    ) STORED,
     test_no INTEGER AS (record ->> '$.gauge.testNo') STORED,
     is_test INTEGER AS (type IN ('gauge', 'core')) STORED,
     rolling_check INTEGER AS (coalesce(record ->> '$.gauge.rollingCheck', 0)) STORED,
@@ -64,7 +67,8 @@ const pins = `
   CREATE INDEX pins_by_author ON pins (project_id, deleted, type, created_by, created_at);
   CREATE INDEX pins_by_test_no ON pins (project_id, deleted, test_no);
   CREATE INDEX pins_by_time ON pins (project_id, deleted, created_at);
-  CREATE INDEX pins_by_lot ON pins (project_id, deleted, lot) WHERE lot <> '';
+  CREATE INDEX pins_by_lot ON pins (project_id, deleted, lot, created_at) WHERE lot <> '';
+  CREATE INDEX pins_by_lift ON pins (project_id, deleted, lift, created_at) WHERE lift <> '';
   CREATE INDEX pins_failed ON pins (project_id, deleted, created_at) WHERE result = 'fail';
   CREATE INDEX pins_by_retest ON pins (retest_of) WHERE retest_of IS NOT NULL;
 
@@ -86,11 +90,56 @@ const media = `
   CREATE INDEX photos_by_pin ON photos (pin_id);
   CREATE INDEX photos_by_note ON photos (note_id);
 
-  CREATE TABLE documents (${RECORD_COLUMNS}, keep_offline INTEGER NOT NULL DEFAULT 0)`;
+  CREATE TABLE documents (${RECORD_COLUMNS}, keep_offline INTEGER NOT NULL DEFAULT 0);
+
+  CREATE TABLE uploads (
+    path TEXT PRIMARY KEY NOT NULL,
+    mime TEXT NOT NULL,
+    entity TEXT NOT NULL,
+    record_id TEXT NOT NULL,
+    project_id TEXT NOT NULL,
+    resent INTEGER NOT NULL,
+    attempts INTEGER NOT NULL DEFAULT 0,
+    last_error TEXT
+  );
+
+  CREATE VIEW unsent (id, project_id, last_error) AS
+    SELECT entity_id, project_id, last_error FROM outbox
+    UNION ALL SELECT record_id, project_id, last_error FROM uploads`;
 
 const messages = `
-  CREATE TABLE messages (${RECORD_COLUMNS});
-  CREATE TABLE alerts (${RECORD_COLUMNS})`;
+  CREATE TABLE messages (
+    ${RECORD_COLUMNS},
+    announced INTEGER NOT NULL DEFAULT 0,
+    recipient_id TEXT AS (record ->> 'recipientId') STORED,
+    -- Empty for the channel. For a direct thread, its two people's ids in order.
+    thread TEXT AS (coalesce(min(created_by, recipient_id) || max(created_by, recipient_id), '')) STORED,
+    -- The server's order, with unsent messages last.
+    position INTEGER AS (coalesce(record ->> 'seq', 1 << 40)) STORED
+  );
+  CREATE INDEX messages_in_order ON messages (project_id, thread, position);
+  CREATE INDEX messages_unannounced ON messages (created_at) WHERE announced = 0;
+
+  CREATE TABLE read_marks (
+    project_id TEXT NOT NULL,
+    thread TEXT NOT NULL,
+    seq INTEGER NOT NULL,
+    PRIMARY KEY (project_id, thread)
+  );
+
+  CREATE TABLE alerts (
+    ${RECORD_COLUMNS},
+    announced INTEGER NOT NULL DEFAULT 0,
+    is_read INTEGER NOT NULL DEFAULT 0,
+    -- Null until the user has been told, and 'due' until the server knows that.
+    receipt TEXT CHECK (receipt IN ('due', 'sent')),
+    kind TEXT AS (record ->> 'kind') STORED,
+    is_routine INTEGER AS (kind = 'new_pin') STORED
+  );
+  CREATE INDEX alerts_by_time ON alerts (is_routine, created_at);
+  CREATE INDEX alerts_unread ON alerts (is_routine, created_at) WHERE is_read = 0;
+  CREATE INDEX alerts_unannounced ON alerts (created_at) WHERE announced = 0;
+  CREATE INDEX alerts_receipt_due ON alerts (kind) WHERE receipt = 'due'`;
 
 /** In order. A released entry is never changed: add another. */
 export const migrations = [sync, pins, media, messages];

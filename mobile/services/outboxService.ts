@@ -7,12 +7,6 @@ export interface OutboxItem extends PushItem {
   lastError: Refusal | null;
 }
 
-export interface UnsentRecord {
-  id: string;
-  projectId: string;
-  hasFailed: boolean;
-}
-
 interface OutboxRow {
   id: string;
   entity: Entity;
@@ -29,8 +23,7 @@ const LISTED = "(SELECT value FROM json_each(?))";
 const SQL = {
   all: `${ITEMS} ORDER BY position`,
   ofRecord: `${ITEMS} WHERE entity_id = ? ORDER BY position`,
-  records:
-    "SELECT entity_id AS id, project_id AS projectId, count(last_error) AS failures FROM outbox GROUP BY entity_id",
+  recordIds: "SELECT DISTINCT entity_id AS id FROM outbox",
   append: "INSERT INTO outbox (id, entity, op, payload, server_record) VALUES (?, ?, ?, ?, ?)",
   prepend: `
     INSERT OR IGNORE INTO outbox (position, id, entity, op, payload, resent)
@@ -76,9 +69,8 @@ export async function listItemsOfRecord(sql: Sql, recordId: string): Promise<Out
   return (await sql.all<OutboxRow>(SQL.ofRecord, [recordId])).map(toItem);
 }
 
-export async function listUnsentRecords(sql: Sql): Promise<UnsentRecord[]> {
-  const rows = await sql.all<{ id: string; projectId: string; failures: number }>(SQL.records);
-  return rows.map(({ id, projectId, failures }) => ({ id, projectId, hasFailed: failures > 0 }));
+export async function listEditedRecordIds(sql: Sql): Promise<string[]> {
+  return (await sql.all<{ id: string }>(SQL.recordIds)).map(({ id }) => id);
 }
 
 /** `serverRecord` is the server's version as last seen, which a discard brings back. */

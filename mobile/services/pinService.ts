@@ -38,11 +38,16 @@ const SQL = {
   latestBy: `
     SELECT record FROM pins WHERE id = coalesce(
       (SELECT entity_id FROM outbox CROSS JOIN pins ON pins.id = entity_id
-       WHERE op = 'create' AND pins.project_id = ?1 AND deleted = 0 AND type = ?2
+       WHERE op = 'create' AND pins.project_id = ?1 AND deleted = 0 AND type = ?2 AND retest_of IS NULL
        ORDER BY position DESC LIMIT 1),
-      (SELECT id FROM pins WHERE project_id = ?1 AND deleted = 0 AND type = ?2 AND created_by = ?3
+      (SELECT id FROM pins WHERE project_id = ?1 AND deleted = 0 AND type = ?2 AND created_by = ?3 AND retest_of IS NULL
        ORDER BY created_at DESC LIMIT 1)
     )`,
+  nearest: `
+    SELECT record FROM pins JOIN (
+      SELECT rowid AS near, abs(lat - ?2) + abs(lon - ?3) AS distance FROM pins
+      WHERE project_id = ?1 AND deleted = 0 ORDER BY distance LIMIT 25
+    ) ON pins.rowid = near ORDER BY distance`,
   highestTestNo: "SELECT max(test_no) AS highest FROM pins WHERE project_id = ? AND deleted = 0",
 };
 
@@ -82,4 +87,8 @@ export async function getLatestPinBy(
 export async function getNextTestNo(sql: Sql, projectId: string): Promise<number> {
   const [row] = await sql.all<{ highest: number | null }>(SQL.highestTestNo, [projectId]);
   return (row?.highest ?? 0) + 1;
+}
+
+export function listNearestPins(sql: Sql, projectId: string, { lat, lon }: LatLon): Promise<Pin[]> {
+  return queryRecords(sql, SQL.nearest, [projectId, lat, lon]);
 }

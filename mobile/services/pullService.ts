@@ -4,11 +4,17 @@ import type { Sql } from "./database";
 import { putDirectory } from "./directoryService";
 import type { Topic } from "./events";
 import { putHistory } from "./historyService";
-import { listUnsentRecords, removeItems, retryFailedItems, setServerRecord } from "./outboxService";
+import {
+  listEditedRecordIds,
+  removeItems,
+  retryFailedItems,
+  setServerRecord,
+} from "./outboxService";
 import { putRecords } from "./recordService";
-import { queueOwnWorkAgain } from "./restoreService";
+import { recoverFromRestore } from "./restoreService";
 import { getSetting, setSetting } from "./settingService";
 import type { SyncContext } from "./syncWorker";
+import { retryFailedUploads } from "./uploadQueueService";
 
 interface StoredPage {
   topics: Topic[];
@@ -26,7 +32,7 @@ async function confirmArrivals(sql: Sql, page: PullPage): Promise<Set<string>> {
     sql,
     versions.map(({ revision }) => revision),
   );
-  return new Set((await listUnsentRecords(sql)).map(({ id }) => id));
+  return new Set(await listEditedRecordIds(sql));
 }
 
 async function storeRecords(sql: Sql, page: PullPage, unsentIds: Set<string>): Promise<void> {
@@ -51,14 +57,17 @@ async function retryWhatThePageMayMend(sql: Sql, page: PullPage): Promise<boolea
 }
 
 async function storePage(
-  { userId, clock }: SyncContext,
+  { userId, clock, folder }: SyncContext,
   sql: Sql,
   page: PullPage,
 ): Promise<StoredPage> {
-  if (page.restored) await queueOwnWorkAgain(sql, userId);
-  const hasUnsent = (await listUnsentRecords(sql)).length > 0;
+  if (page.restored) await recoverFromRestore(sql, folder, userId);
+  const hasUnsent = (await listEditedRecordIds(sql)).length > 0;
   await storeRecords(sql, page, hasUnsent ? await confirmArrivals(sql, page) : new Set());
-  if (page.directory) await putDirectory(sql, page.directory);
+  if (page.directory) {
+    await putDirectory(sql, folder, page.directory);
+    await retryFailedUploads(sql);
+  }
   await setSetting(sql, "since", page.since);
   if (!page.more) await setSetting(sql, "syncedAt", clock.now());
 
@@ -66,7 +75,7 @@ async function storePage(
     ? ["directory", ...entities]
     : entities.filter((entity) => page.records[entity]);
   if (page.directory || page.history.length > 0) topics.push("history");
-  if (hasUnsent) topics.push("outbox");
+  if (page.directory || hasUnsent) topics.push("outbox");
   const hasRetries = hasUnsent && (await retryWhatThePageMayMend(sql, page));
   return { topics, shouldPush: page.restored || hasRetries };
 }

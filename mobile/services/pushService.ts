@@ -2,6 +2,7 @@ import { referencesOf, type PushReply, type PushResult } from "@tackline/rules";
 import { NoSignalError } from "./api";
 import type { Sql } from "./database";
 import { countAttempt, failItem, listOutbox, removeItems, type OutboxItem } from "./outboxService";
+import { sendOverSocket } from "./socketSend";
 import type { SyncContext } from "./syncWorker";
 
 // Far under the server's limit on a body, which only several large alignments could reach.
@@ -33,10 +34,8 @@ function firstBatch(items: OutboxItem[], size: number): OutboxItem[] {
   return batch;
 }
 
-async function send(
-  { api, clock, database }: SyncContext,
-  batch: OutboxItem[],
-): Promise<PushResult[]> {
+async function send(context: SyncContext, batch: OutboxItem[]): Promise<PushResult[]> {
+  const { api, clock, database } = context;
   const items = batch.map(({ id, entity, op, payload, resent }) => ({
     id,
     entity,
@@ -46,6 +45,10 @@ async function send(
   }));
   try {
     const sentAt = new Date(clock.now()).toISOString();
+    const lone = items.length === 1 ? items[0] : undefined;
+    const ack = lone?.entity === "message" ? await sendOverSocket(context, lone, sentAt) : null;
+    if (ack) return [ack];
+
     const { results } = await api.send<Partial<PushReply>>("POST", "/sync/push", { sentAt, items });
     if (results?.length !== items.length) throw new NoSignalError("Not a reply to a push");
     return results;
@@ -58,7 +61,7 @@ async function send(
   }
 }
 
-export async function storeResults(sql: Sql, results: PushResult[]): Promise<void> {
+async function storeResults(sql: Sql, results: PushResult[]): Promise<void> {
   // A version that lost is on the server too. The next pull brings it back, marked as a conflict.
   const stored = results.filter(({ outcome }) => outcome === "saved" || outcome === "conflict");
   await removeItems(

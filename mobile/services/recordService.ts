@@ -26,7 +26,7 @@ const SQL = {
     WHERE record ->> 'revision' <> incoming.value`,
   remove: (table: string) => `DELETE FROM ${table} WHERE id = ?`,
   removeSynced: (table: string) =>
-    `DELETE FROM ${table} WHERE project_id = ? AND id NOT IN (SELECT entity_id FROM outbox)`,
+    `DELETE FROM ${table} WHERE project_id = ? AND id NOT IN (SELECT id FROM unsent)`,
 };
 
 /** For any statement that selects a `record` column. */

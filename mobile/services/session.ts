@@ -1,8 +1,13 @@
-import type { ServerFrame } from "@tackline/rules";
 import type { Device, Stop } from "../types/device";
+import { createAnnouncer, type Announcer } from "./announcer";
 import { createApi } from "./api";
 import { prepareDatabase } from "./database";
+import { removeUnkeptDocuments } from "./downloadCleanup";
 import type { Events } from "./events";
+import { keepInSync } from "./keepInSync";
+import { mediaFolderOf } from "./mediaFolder";
+import { createMediaService, type MediaService } from "./mediaService";
+import { sealFolder, unsealFolder } from "./sealService";
 import { createSocketClient } from "./socketClient";
 import { createSyncWorker, type SyncContext, type SyncWorker } from "./syncWorker";
 import { databaseNameOf, openVault, type Vault } from "./vaultService";
@@ -16,8 +21,11 @@ export interface Account {
 export interface Session extends SyncContext {
   vault: Vault;
   worker: SyncWorker;
+  media: MediaService;
+  announcer: Announcer;
   /** Opens the socket and syncs whenever there is reason to. The background task does without. */
   stayInSync(): void;
+  /** Leaves nothing of the user's on the phone but what is encrypted. */
   close(): Promise<void>;
 }
 
@@ -27,63 +35,50 @@ export async function openSession(
   { userId, token }: Account,
 ): Promise<Session> {
   const vault = await openVault(device, userId);
+  const folder = mediaFolderOf(device.files, vault.name);
+  await unsealFolder(folder, device.cipher, vault.key);
   const database = await prepareDatabase(
     await device.databases.open(databaseNameOf(vault.name), vault.key),
   );
-  let subscriptions: Stop[] = [];
+  await removeUnkeptDocuments(database, folder);
+  let stopSyncing: Stop | undefined;
   let isClosed = false;
 
-  function handleRefusedToken(): void {
+  function onRefused(): void {
     // A late reply must not sign out whoever has signed in since.
     if (!isClosed) events.emit({ type: "tokenRefused" });
   }
 
-  const credentials = { token, onRefused: handleRefusedToken };
+  const api = createApi(device, { token, onRefused });
+  const socket = createSocketClient(device, onRefused);
   const context: SyncContext = {
     userId,
     database,
+    folder,
+    api,
+    socket,
     events,
     clock: device.clock,
-    api: createApi(device, credentials),
   };
-  const worker = createSyncWorker(context);
-  const socket = createSocketClient(device, credentials, {
-    onOpen: worker.syncAfresh,
-    onFrame: handleFrame,
-  });
 
-  function handleFrame(frame: ServerFrame): void {
-    if (frame.type === "nudge") void worker.sync();
-  }
-
-  function reconnect(): void {
-    socket.connect();
-    void worker.syncAfresh();
-  }
-
-  function handleSignal(hasSignal: boolean): void {
-    events.emit({ type: "signal", hasSignal });
-    if (hasSignal) reconnect();
-  }
-
-  return {
+  const session: Session = {
     ...context,
     vault,
-    worker,
+    worker: createSyncWorker(context),
+    media: createMediaService(context),
+    announcer: createAnnouncer(context, device.notifier),
     stayInSync() {
-      subscriptions.forEach((stop) => stop());
-      subscriptions = [
-        device.network.onSignal(handleSignal),
-        device.lifecycle.onChange((state) => state === "foreground" && reconnect()),
-      ];
-      reconnect();
+      stopSyncing ??= keepInSync(session, device, token);
     },
     async close() {
+      const { worker, media, announcer } = session;
       isClosed = true;
-      subscriptions.forEach((stop) => stop());
-      socket.stop();
-      worker.stop();
-      await database.close();
+      stopSyncing?.();
+      [socket, worker, media.uploads, media.keeper, announcer.news, announcer.receipts].forEach(
+        (running) => running.stop(),
+      );
+      await sealFolder(database, folder, device.cipher, vault.key).finally(database.close);
     },
   };
+  return session;
 }

@@ -7,6 +7,8 @@ interface Settings {
   syncedAt: number;
   company: Company;
   units: UnitSystem;
+  /** Half-written messages, by thread. */
+  typing: Record<string, string>;
 }
 
 const SQL = {

@@ -5,30 +5,20 @@ import {
   type ServerFrame,
 } from "@tackline/rules";
 import type { Device, Socket, Stop } from "../types/device";
-import type { Credentials } from "./api";
-
-export interface SocketHandlers {
-  onOpen(): void;
-  onFrame(frame: ServerFrame): void;
-}
-
-export interface SocketClient {
-  /** Connects now, unless it is connected. After that it reconnects by itself. */
-  connect(): void;
-  /** False if the socket is not open. */
-  send(frame: PhoneFrame): boolean;
-  stop(): void;
-}
+import type { SocketClient } from "../types/notifications";
+import { createEmitter } from "./emitter";
 
 const FIRST_RETRY_MS = 250;
 const LONGEST_RETRY_MS = 30_000;
 
 export function createSocketClient(
   { network, clock }: Device,
-  credentials: Credentials,
-  handlers: SocketHandlers,
+  onTokenRefused: () => void,
 ): SocketClient {
-  const url = `${network.serverUrl.replace(/^http/, "ws")}/ws?token=${credentials.token}`;
+  const frames = createEmitter<ServerFrame>();
+  const openings = createEmitter<void>();
+  const drops = createEmitter<void>();
+  let url = "";
   let socket: Socket | null = null;
   let isOpen = false;
   let hasHeard = false;
@@ -46,6 +36,7 @@ export function createSocketClient(
     socket = null;
     isOpen = false;
     closing?.close();
+    drops.emit();
   }
 
   function reconnectLater(): void {
@@ -54,7 +45,7 @@ export function createSocketClient(
     const delayMs =
       Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS) * (0.5 + Math.random() / 2);
     failures += 1;
-    stopTimer = clock.after(delayMs, connect);
+    stopTimer = clock.after(delayMs, open);
   }
 
   /** Android's socket never notices a dead link, so silence for a whole beat counts as a drop. */
@@ -65,8 +56,7 @@ export function createSocketClient(
     stopTimer = clock.after(HEARTBEAT_MS, beat);
   }
 
-  function connect(): void {
-    if (isOpen) return;
+  function open(): void {
     stop();
     hasHeard = false;
     stopTimer = clock.after(HEARTBEAT_MS, beat);
@@ -75,22 +65,34 @@ export function createSocketClient(
         if (socket !== opened) return;
         isOpen = true;
         hasHeard = true;
-        handlers.onOpen();
+        openings.emit();
       },
       onText(text) {
         if (socket !== opened) return;
         hasHeard = true;
         failures = 0;
-        handlers.onFrame(JSON.parse(text));
+        frames.emit(JSON.parse(text));
       },
       onClose(code) {
         if (socket !== opened) return;
         reconnectLater();
-        if (code === SIGNED_OUT_CLOSE_CODE) credentials.onRefused();
+        if (code === SIGNED_OUT_CLOSE_CODE) onTokenRefused();
       },
     });
     socket = opened;
   }
 
-  return { connect, send, stop };
+  function connect(token: string): void {
+    url = `${network.serverUrl.replace(/^http/, "ws")}/ws?token=${token}`;
+    if (!isOpen) open();
+  }
+
+  return {
+    connect,
+    send,
+    stop,
+    onFrame: frames.subscribe,
+    onOpen: openings.subscribe,
+    onDrop: drops.subscribe,
+  };
 }

@@ -1,15 +1,20 @@
-import { backoffMs, limits, RefusalError } from "@tackline/rules";
-import type { Clock, Stop } from "../types/device";
+import { limits, RefusalError } from "@tackline/rules";
+import type { Clock } from "../types/device";
+import type { SocketClient } from "../types/notifications";
 import { NoSignalError, TimeoutError, type Api } from "./api";
 import type { Database } from "./database";
 import type { Events } from "./events";
+import type { MediaFolder } from "./mediaFolder";
 import { pullChanges } from "./pullService";
 import { pushOutbox } from "./pushService";
+import { createRetryLoop } from "./retryLoop";
 
 export interface SyncContext {
   userId: string;
   database: Database;
+  folder: MediaFolder;
   api: Api;
+  socket: SocketClient;
   clock: Clock;
   events: Events;
 }
@@ -34,80 +39,43 @@ function isTooMuchAtOnce(error: unknown): boolean {
 
 export function createSyncWorker(context: SyncContext): SyncWorker {
   const { clock, events } = context;
-  let running: Promise<boolean> | null = null;
-  let next: Promise<boolean> | null = null;
-  let stopTimer: Stop | undefined;
-  let isStopped = false;
-  let failures = 0;
   // The share of a full batch or page that the link is trusted with.
   let share = 1;
 
-  async function pushThenPull(): Promise<void> {
-    const pull = (): Promise<boolean> =>
-      pullChanges(context, Math.ceil(limits.pullRecords * share));
-    do {
-      await pushOutbox(context, Math.ceil(limits.pushItems * share)).catch(async (error) => {
-        // The server is there, so the crew's news need not wait for our own.
-        if (error instanceof RefusalError) await pull();
-        throw error;
-      });
-    } while (await pull());
+  function pull(): Promise<boolean> {
+    return pullChanges(context, Math.ceil(limits.pullRecords * share));
   }
 
-  function handleSuccess(): void {
-    failures = 0;
-    share = Math.min(1, share * 2);
-    stopTimer = clock.after(POLL_MS, sync);
-    events.emit({ type: "sync", status: { state: "synced", at: clock.now() } });
-  }
-
-  function handleFailure(error: unknown): void {
-    failures += 1;
-    if (isTooMuchAtOnce(error)) share = Math.max(share / 8, 1 / limits.pullRecords);
-    const delayMs = backoffMs(failures);
-    stopTimer = clock.after(delayMs, sync);
-    const state = error instanceof NoSignalError ? "noSignal" : "failed";
-    events.emit({ type: "sync", status: { state, nextTryAt: clock.now() + delayMs } });
-  }
-
-  async function runOnce(): Promise<boolean> {
-    stopTimer?.();
-    events.emit({ type: "sync", status: { state: "syncing" } });
+  async function push(): Promise<void> {
     try {
-      await pushThenPull();
-      if (!isStopped) handleSuccess();
-      return true;
+      await pushOutbox(context, Math.ceil(limits.pushItems * share));
     } catch (error) {
-      if (!isStopped) handleFailure(error);
-      return false;
-    } finally {
-      running = null;
+      // The server is there, so the crew's news need not wait for our own.
+      if (error instanceof RefusalError) await pull();
+      throw error;
     }
   }
 
-  function sync(): Promise<boolean> {
-    if (isStopped) return Promise.resolve(false);
-    if (!running && !next) {
-      running = runOnce();
-      return running;
-    }
-    // The run under way may have missed what prompted this call, so one more follows it.
-    next ??= Promise.resolve(running).then(() => {
-      next = null;
-      return sync();
-    });
-    return next;
-  }
+  const loop = createRetryLoop(clock, {
+    repeatMs: POLL_MS,
+    async work() {
+      events.emit({ type: "sync", status: { state: "syncing" } });
+      do {
+        await push();
+      } while (await pull());
+    },
+    onSuccess() {
+      share = Math.min(1, share * 2);
+      events.emit({ type: "sync", status: { state: "synced", at: clock.now() } });
+    },
+    onFailure(error, nextTryAt) {
+      if (isTooMuchAtOnce(error)) share = Math.max(share / 8, 1 / limits.pullRecords);
+      events.emit({
+        type: "sync",
+        status: { state: error instanceof NoSignalError ? "noSignal" : "failed", nextTryAt },
+      });
+    },
+  });
 
-  return {
-    sync,
-    syncAfresh() {
-      failures = 0;
-      return sync();
-    },
-    stop() {
-      isStopped = true;
-      stopTimer?.();
-    },
-  };
+  return { sync: loop.run, syncAfresh: loop.runAfresh, stop: loop.stop };
 }

@@ -66,3 +66,10 @@ export function loadDirectory(): Thunk {
     dispatch(directoryLoaded({ company, people, projects }));
   };
 }
+
+/** The project's other members, as long as they can sign in. */
+export const selectTeammates = createSelector(
+  [selectPeople, selectProject, selectActor],
+  (people, project, user) =>
+    people.filter(({ id, active }) => active && id !== user.id && project?.memberIds.includes(id)),
+);

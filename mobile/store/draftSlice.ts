@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { Thunk } from ".";
+import { removeFilesOfDraft } from "../services/downloadCleanup";
 import { listDrafts, putDraft, removeDraft, type Draft } from "../services/draftService";
 
 /** The drafts that were found when the session opened. */
@@ -33,4 +34,9 @@ export function keepDraft(draft: Draft): Thunk {
 
 export function dropDraft(routeKey: string): Thunk {
   return async (_dispatch, _getState, { session }) => removeDraft(session().database, routeKey);
+}
+
+export function dropFilesOfDraft(draftJson: string): Thunk {
+  return async (_dispatch, _getState, { session }) =>
+    removeFilesOfDraft(session().database, session().folder, draftJson);
 }

@@ -7,23 +7,47 @@ import {
   type UnknownAction,
 } from "@reduxjs/toolkit";
 import type { Services } from "../services";
+import { adminSlice } from "./adminSlice";
+import { alertSlice, linkTapped } from "./alertSlice";
 import { alignmentSlice } from "./alignmentSlice";
 import { directorySlice } from "./directorySlice";
+import { documentSlice } from "./documentSlice";
 import { draftSlice } from "./draftSlice";
 import { handleServiceEvent } from "./handleServiceEvent";
+import { lockSlice } from "./lockSlice";
 import { mapSlice } from "./mapSlice";
+import { mediaSlice } from "./mediaSlice";
+import { messageSlice } from "./messageSlice";
+import { mixSlice } from "./mixSlice";
+import { noteSlice } from "./noteSlice";
+import { outboxSlice } from "./outboxSlice";
+import { photoSlice } from "./photoSlice";
 import { pinSlice } from "./pinSlice";
+import { qualitySlice } from "./qualitySlice";
+import { reportSlice } from "./reportSlice";
 import { sessionSlice, signedOut } from "./sessionSlice";
 import { settingsSlice } from "./settingsSlice";
 import { syncSlice } from "./syncSlice";
 import { toastSlice } from "./toastSlice";
 
 const slices = combineSlices(
+  adminSlice,
+  alertSlice,
   alignmentSlice,
   directorySlice,
+  documentSlice,
   draftSlice,
+  lockSlice,
   mapSlice,
+  mediaSlice,
+  messageSlice,
+  mixSlice,
+  noteSlice,
+  outboxSlice,
+  photoSlice,
   pinSlice,
+  qualitySlice,
+  reportSlice,
   sessionSlice,
   settingsSlice,
   syncSlice,
@@ -52,5 +76,6 @@ export function createAppStore(services: Services): AppStore {
       }),
   });
   services.events.subscribe((event) => void store.dispatch(handleServiceEvent(event)));
+  services.device.notifier.onOpen((link) => store.dispatch(linkTapped(link)));
   return store;
 }

@@ -2,12 +2,21 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { Bounds, LatLon, PastVersion, Pin, PinType, Stationing } from "@tackline/rules";
 
 import type { Thunk } from ".";
-import { saveRecord } from "../services/editService";
+import { editRecords, saveRecord } from "../services/editService";
 import { listHistory } from "../services/historyService";
-import { getLatestPinBy, getNextTestNo, listPinsWithin } from "../services/pinService";
+import { savePhotos } from "../services/photoService";
+import {
+  getLatestPinBy,
+  getNewestPin,
+  getNextTestNo,
+  listNearestPins,
+  listPinsWithin,
+} from "../services/pinService";
 import { getRecord } from "../services/recordService";
+import type { Capture } from "../types/media";
 import type { PinFormParams } from "../types/navigation";
 import { loadAlignment, selectAlignment, selectStationing } from "./alignmentSlice";
+import { selectAim } from "./mapSlice";
 
 export interface PinDetail {
   /** Null when this phone does not have it. */
@@ -23,6 +32,7 @@ export interface PinToSave extends PinContent {
   place: LatLon;
   /** The version that the user was editing. */
   editing?: Pin;
+  captures?: Capture[];
 }
 
 type Position = Pick<Pin, "lat" | "lon" | "station" | "offset" | "stationUnit">;
@@ -88,7 +98,14 @@ function positionAt({ lat, lon }: LatLon, stationing: Stationing | null): Positi
   return { lat, lon, station, offset, stationUnit: stationing.unit };
 }
 
-export function savePin({ id, projectId, place, editing, ...content }: PinToSave): Thunk<Pin> {
+export function savePin({
+  id,
+  projectId,
+  place,
+  editing,
+  captures = [],
+  ...content
+}: PinToSave): Thunk<Pin> {
   return async (dispatch, getState, { session }) => {
     if (selectAlignment(getState(), projectId) === undefined)
       await dispatch(loadAlignment(projectId));
@@ -96,7 +113,11 @@ export function savePin({ id, projectId, place, editing, ...content }: PinToSave
     const before = editing ?? { id, projectId, title: "", gauge: null, core: null, ...position };
     // A pin that stays where it is keeps the station first recorded, whatever the line is now.
     const hasMoved = before.lat !== place.lat || before.lon !== place.lon;
-    return saveRecord(session(), "pin", { ...before, ...content, ...(hasMoved ? position : {}) });
+    return editRecords(session(), async (edit) => {
+      const pin = await edit.save("pin", { ...before, ...content, ...(hasMoved ? position : {}) });
+      await savePhotos(edit, captures, { projectId, pinId: id });
+      return pin;
+    });
   };
 }
 
@@ -114,4 +135,11 @@ export function movePin(id: string, place: LatLon): Thunk {
 export function deletePin(pin: Pin): Thunk<Pin> {
   return async (_dispatch, _getState, { session }) =>
     saveRecord(session(), "pin", { ...pin, deleted: true });
+}
+
+export function findNearbyPins(projectId: string): Thunk<Pin[]> {
+  return async (_dispatch, getState, { session }) => {
+    const centre = selectAim(getState()) ?? (await getNewestPin(session().database, projectId));
+    return centre ? listNearestPins(session().database, projectId, centre) : [];
+  };
 }

@@ -2,14 +2,21 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { CodeSignIn, PasswordSignIn, SignedIn } from "@tackline/rules";
 import type { Thunk } from ".";
 import { createApi } from "../services/api";
+import { t } from "../services/i18n";
+import { restoreLanguage } from "../services/language";
 import type { Session } from "../services/session";
+import { loadUnreadAlerts } from "./alertSlice";
 import { loadDirectory, selectPerson } from "./directorySlice";
 import { loadDrafts } from "./draftSlice";
-import { loadSettings } from "./settingsSlice";
+import { loadLock } from "./lockSlice";
+import { loadTyping } from "./messageSlice";
+import { loadConflicts } from "./outboxSlice";
+import { loadSettings, tellServerTheLanguage } from "./settingsSlice";
 import { loadSyncedAt, loadUnsent } from "./syncSlice";
+import { showError, toastShown } from "./toastSlice";
 
 /** Why the user is at Sign-in without having asked for it. */
-export type SignOutReason = "tokenRefused";
+export type SignOutReason = "tokenRefused" | "lockedOut";
 
 interface SessionState {
   phase: "starting" | "unopened" | "signedOut" | "signedIn";
@@ -41,33 +48,46 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { signedIn, signedOut, storageFailed } = sessionSlice.actions;
+const { signedIn, storageFailed } = sessionSlice.actions;
+export const { signedOut } = sessionSlice.actions;
 export const { selectPhase, selectSignOutReason } = sessionSlice.selectors;
 
-export function endSession(reason: SignOutReason | null): Thunk {
+export function signOut(reason: SignOutReason | null): Thunk {
   return async (dispatch, _getState, services) => {
-    await services.end();
     dispatch(signedOut(reason));
+    await services.end().catch((error) => dispatch(showError(error)));
   };
 }
 
 function enter(session: Session): Thunk {
   return async (dispatch, getState) => {
-    await Promise.all(
-      [loadDirectory(), loadSettings(), loadDrafts(), loadUnsent(), loadSyncedAt()].map((load) =>
-        dispatch(load),
-      ),
-    );
+    const loads = [
+      loadDirectory,
+      loadSettings,
+      loadLock,
+      loadDrafts,
+      loadTyping,
+      loadUnsent,
+      loadSyncedAt,
+      loadConflicts,
+      loadUnreadAlerts,
+    ];
+    await Promise.all(loads.map((load) => dispatch(load())));
     // iOS keeps the token through a reinstall, but not the database that knows its user.
-    if (!selectPerson(getState(), session.userId)) return dispatch(endSession(null));
+    if (!selectPerson(getState(), session.userId)) return dispatch(signOut(null));
+
     dispatch(signedIn(session.userId));
     session.stayInSync();
+    void dispatch(tellServerTheLanguage());
+    if (session.vault.replacesUnreadable)
+      dispatch(toastShown({ text: t("error.lostKey"), tone: "error" }));
   };
 }
 
 export function startApp(): Thunk {
   return async (dispatch, _getState, services) => {
     try {
+      await restoreLanguage(services.device);
       const session = await services.resume();
       if (session) await dispatch(enter(session));
       else dispatch(signedOut(null));
@@ -87,6 +107,9 @@ export function signIn(entries: CodeSignIn | PasswordSignIn): Thunk {
   return async (dispatch, _getState, services) => {
     const path = "code" in entries ? "/auth/verify" : "/auth/login";
     const reply = await createApi(services.device).send<SignedIn>("POST", path, entries);
-    await dispatch(enter(await services.begin(reply)));
+    const session = await services.begin(reply);
+    // Empties the store of any read that was still under way when the last user signed out.
+    dispatch(signedOut(null));
+    await dispatch(enter(session));
   };
 }

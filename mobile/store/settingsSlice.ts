@@ -1,7 +1,10 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import type { UnitSystem } from "@tackline/rules";
+import type { Language, UnitSystem } from "@tackline/rules";
 import type { Thunk } from ".";
-import { getSetting } from "../services/settingService";
+import { i18n } from "../services/i18n";
+import { chooseLanguage } from "../services/language";
+import { getSetting, setSetting } from "../services/settingService";
+import { selectUser } from "./directorySlice";
 
 const initialState: { units: UnitSystem } = { units: "us" };
 
@@ -26,4 +29,34 @@ export function loadSettings(): Thunk {
     const units = await getSetting(session().database, "units");
     dispatch(unitsChanged(units ?? (device.system.usesMetric() ? "metric" : "us")));
   };
+}
+
+export function changeUnits(units: UnitSystem): Thunk {
+  return async (dispatch, _getState, { session }) => {
+    await setSetting(session().database, "units", units);
+    dispatch(unitsChanged(units));
+  };
+}
+
+/** For the user's emails. Without signal, the next start of the app tries again. */
+export function tellServerTheLanguage(): Thunk {
+  return async (_dispatch, getState, { session }) => {
+    const user = selectUser(getState());
+    if (!user || user.language === i18n.language) return;
+    await session()
+      .api.send("PUT", "/me/language", { language: i18n.language })
+      .catch(() => undefined);
+  };
+}
+
+export function changeLanguage(language: Language): Thunk {
+  return async (dispatch, _getState, { device }) => {
+    await chooseLanguage(device, language);
+    await dispatch(tellServerTheLanguage());
+  };
+}
+
+export function changePassword(password: string): Thunk {
+  return async (_dispatch, _getState, { session }) =>
+    session().api.send("PUT", "/me/password", { password });
 }

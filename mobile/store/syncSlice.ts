@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { Thunk } from ".";
 import type { SyncStatus, Topic } from "../services/events";
-import { listUnsentRecords, type UnsentRecord } from "../services/outboxService";
 import { getSetting } from "../services/settingService";
+import { listUnsentRecords, retryEverything, type UnsentRecord } from "../services/unsentService";
 
 interface SyncState {
   hasSignal: boolean;
@@ -11,6 +11,7 @@ interface SyncState {
   /** By record id. */
   unsent: Record<string, "pending" | "failed">;
   pendingByProject: Record<string, number>;
+  hasFailures: boolean;
   /** How often each part of the database has changed. Screens reload when theirs rises. */
   changeCounts: Partial<Record<Topic, number>>;
 }
@@ -21,6 +22,7 @@ const initialState: SyncState = {
   syncedAt: null,
   unsent: {},
   pendingByProject: {},
+  hasFailures: false,
   changeCounts: {},
 };
 
@@ -45,10 +47,11 @@ export const syncSlice = createSlice({
       state.syncedAt = payload;
     },
     unsentLoaded(state, { payload }: PayloadAction<UnsentRecord[]>) {
+      state.hasFailures = payload.some(({ failures }) => failures > 0);
       state.unsent = {};
       state.pendingByProject = {};
-      for (const { id, projectId, hasFailed } of payload) {
-        state.unsent[id] = hasFailed ? "failed" : "pending";
+      for (const { id, projectId, failures } of payload) {
+        state.unsent[id] = failures > 0 ? "failed" : "pending";
         state.pendingByProject[projectId] = (state.pendingByProject[projectId] ?? 0) + 1;
       }
     },
@@ -60,7 +63,9 @@ export const syncSlice = createSlice({
     selectHasSignal: (state) => state.hasSignal,
     selectSyncStatus: (state) => state.status,
     selectSyncedAt: (state) => state.syncedAt,
-    selectSyncState: (state, recordId: string) => state.unsent[recordId] ?? "synced",
+    selectSyncState: (state, recordId: string): "pending" | "failed" | "synced" =>
+      state.unsent[recordId] ?? "synced",
+    selectHasFailures: (state) => state.hasFailures,
     selectPendingCount: (state, projectId?: string) =>
       projectId
         ? (state.pendingByProject[projectId] ?? 0)
@@ -76,6 +81,7 @@ export const { signalChanged, statusChanged, topicsChanged } = syncSlice.actions
 export const {
   selectHasSignal,
   selectSyncStatus,
+  selectHasFailures,
   selectSyncedAt,
   selectSyncState,
   selectPendingCount,
@@ -96,5 +102,5 @@ export function loadSyncedAt(): Thunk {
 }
 
 export function syncNow(): Thunk<boolean> {
-  return async (_dispatch, _getState, { session }) => session().worker.syncAfresh();
+  return async (_dispatch, _getState, { session }) => retryEverything(session());
 }

@@ -2,6 +2,17 @@ import type { GpsFix } from "@tackline/rules";
 import type { AxiosRequestConfig } from "axios";
 import type { ComponentType } from "react";
 import type { MapViewProps } from "./map";
+import type {
+  Audio,
+  CameraViewProps,
+  Cipher,
+  Dictation,
+  Files,
+  PdfViewProps,
+  Pictures,
+} from "./media";
+import type { Notifier, PushGateway, SocketClient } from "./notifications";
+import type { Printer } from "./printer";
 
 /** Ends a subscription or cancels a timer. */
 export type Stop = () => void;
@@ -72,12 +83,25 @@ export interface FilePicker {
   /** Null when the user cancels. */
   pick(mimeTypes: string[]): Promise<PickedFile | null>;
   readBytes(uri: string): Promise<Uint8Array>;
+  readStart(uri: string, length: number): Promise<Uint8Array>;
+}
+
+export interface Biometrics {
+  isAvailable(): Promise<boolean>;
+  /** True if the face or finger matched. */
+  prompt(message: string, cancelLabel: string): Promise<boolean>;
+}
+
+export interface BackgroundTask {
+  /** Has the system run `work` from time to time. `work` resolves to whether it succeeded. */
+  schedule(work: () => Promise<boolean>): Promise<void>;
 }
 
 export interface System {
   /** Most wanted first, such as `es-US`. */
   languageTags(): string[];
   usesMetric(): boolean;
+  timeZone(): string;
   openSettings(): Promise<void>;
   buzz(outcome: "success" | "error"): void;
 }
@@ -86,11 +110,23 @@ export interface System {
 export interface Device {
   databases: Databases;
   keychain: Keychain;
+  files: Files;
+  cipher: Cipher;
   network: Network;
+  openPush(socket: SocketClient): PushGateway;
+  notifier: Notifier;
+  backgroundTask: BackgroundTask;
   clock: Clock;
   lifecycle: Lifecycle;
   location: Location;
   filePicker: FilePicker;
   system: System;
+  biometrics: Biometrics;
+  pictures: Pictures;
+  audio: Audio;
+  dictation: Dictation;
+  printer: Printer;
   MapView: ComponentType<MapViewProps>;
+  CameraView: ComponentType<CameraViewProps>;
+  PdfView: ComponentType<PdfViewProps>;
 }

@@ -1,5 +1,16 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { LatLon, Mix, Pin } from "@tackline/rules";
+import type {
+  LatLon,
+  Mix,
+  Note,
+  Pin,
+  Project,
+  ProjectDocument,
+  Shift,
+  Unstamped,
+  User,
+} from "@tackline/rules";
+import type { Capture } from "./media";
 
 /** Where a new pin goes. */
 export interface Place extends LatLon {
@@ -20,7 +31,17 @@ export type PinFormParams = PinParams & {
   nextTestNo?: number;
   /** The failed test that a new one repeats. */
   retestOf?: Pin;
+  captures?: Capture[];
 };
+
+/** A photo for these is reviewed, and can be given a caption, before it is saved. */
+type ReviewedPurpose = { type: "place"; place: Place } | { type: "chat"; otherId: string | null };
+
+/** What the camera was opened for. */
+type CameraPurpose =
+  | ReviewedPurpose
+  | { type: "pin"; pinId: string }
+  | { type: "form"; routeKey: string; captures: Capture[] };
 
 export type RouteParams = {
   ProjectsScreen: undefined;
@@ -34,6 +55,36 @@ export type RouteParams = {
   DailyReportScreen: ProjectParams & { day: string };
   MixesScreen: ProjectParams;
   MixFormScreen: ProjectParams & { mixId: string; editing?: Mix };
+  ShiftFormScreen: ProjectParams & { day: string; editing?: Shift };
+  CameraScreen: ProjectParams & { purpose: CameraPurpose };
+  CaptureScreen: ProjectParams & { purpose: ReviewedPurpose; capture: Capture };
+  GalleryScreen: ProjectParams;
+  /** `listKey` names the project, pin or note whose photos the arrows step through. */
+  PhotoScreen: ProjectParams & { photoId: string; listKey?: string };
+  NotesScreen: ProjectParams;
+  NoteEditorScreen: ProjectParams & {
+    noteId: string;
+    editing?: Note;
+    pinId?: string;
+    captures?: Capture[];
+    addedText?: string;
+  };
+  DocumentsScreen: ProjectParams;
+  DocumentScreen: ProjectParams & { documentId: string };
+  DocumentFormScreen: ProjectParams & { document: Unstamped<ProjectDocument> };
+  MessagesScreen: ProjectParams;
+  ThreadScreen: ProjectParams & { otherId: string | null };
+  AlertsScreen: { feed: "important" | "pins" };
+  SettingsScreen: undefined;
+  ChangePasscodeScreen: undefined;
+  PasswordScreen: undefined;
+  OutboxScreen: undefined;
+  ConflictScreen: ProjectParams & { recordId: string };
+  AdminScreen: undefined;
+  ProjectFormScreen: { id: string; editing?: Project };
+  InviteScreen: undefined;
+  PersonScreen: { person: User };
+  MembersScreen: ProjectParams;
 };
 
 export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;

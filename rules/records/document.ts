@@ -35,6 +35,7 @@ export function documentPath({ id, mime }: Pick<ProjectDocument, "id" | "mime">)
 export const documentKind: Kind<ProjectDocument> = {
   schema: documentRecord,
   canCreate: isForemanOrOffice,
-  canChange: (user, stored, next) => canEdit(user, stored) && next.mime === stored.mime,
+  canChange: (user, stored, next) =>
+    canEdit(user, stored) && next.mime === stored.mime && next.sizeBytes === stored.sizeBytes,
   files: (document) => [{ path: documentPath(document), mime: document.mime }],
 };

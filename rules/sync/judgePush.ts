@@ -12,7 +12,7 @@ export interface PushContext {
   user: Actor;
   now: number;
   /** The projects that the user is a member of. */
-  projects: Map<string, { archived: boolean }>;
+  projects: Map<string, { archived: boolean; memberIds: string[] }>;
   /** By `recordKey`: the records that the push edits or refers to. */
   lineages: Map<string, Lineage>;
 }
@@ -46,24 +46,42 @@ function isReachable({ entity, id }: Reference, projectId: string, context: Push
   return target?.projectId === projectId && canSee(context.user, entity, target);
 }
 
+/** Whoever may see a record must also be allowed to see what it refers to. */
+function sharesAudience({ entity, id }: Reference, edit: Edit, context: PushContext): boolean {
+  const target = context.lineages.get(recordKey(entity, id))?.current;
+  const allowed = target && audienceOf(entity, target);
+  if (!allowed) return true;
+  const audience = audienceOf(edit.entity, edit.record);
+  return audience !== null && audience.every((userId) => allowed.includes(userId));
+}
+
+function isForMembers({ entity, record }: Edit, { projects }: PushContext): boolean {
+  const memberIds = projects.get(record.projectId)?.memberIds ?? [];
+  return audienceOf(entity, record)?.every((userId) => memberIds.includes(userId)) ?? true;
+}
+
 function reasonToRefuse(
-  { entity, op, record }: Edit,
+  edit: Edit,
   stored: Envelope | undefined,
   context: PushContext,
 ): RefusalCode | null {
+  const { entity, op, record } = edit;
   const { user, projects } = context;
   if (projects.get(record.projectId)?.archived) return "projectArchived";
   if (!stored && op !== "create") return "missingRecord";
 
   const isAllowed = stored
     ? canSee(user, entity, stored) && kinds[entity].canChange(user, stored, record)
-    : kinds[entity].canCreate(user, record);
+    : kinds[entity].canCreate(user, record) && isForMembers(edit, context);
   if (!isAllowed) return "notAllowed";
 
   const references = referencesOf(entity, record);
-  return references.every((reference) => isReachable(reference, record.projectId, context))
+  if (!references.every((reference) => isReachable(reference, record.projectId, context))) {
+    return "missingRecord";
+  }
+  return references.every((reference) => sharesAudience(reference, edit, context))
     ? null
-    : "missingRecord";
+    : "notAllowed";
 }
 
 /** The record's lineage with the edit in it, or the reason that it cannot go in. */

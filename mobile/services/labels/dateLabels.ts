@@ -24,3 +24,8 @@ export function syncedLabel(syncedAt: number | null, now: number): string {
     ? t("sync.minutesAgo", { minutes })
     : t("sync.at", { moment: momentLabel(syncedAt) });
 }
+
+/** `4:07` */
+export function durationLabel(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, "0")}`;
+}

@@ -50,3 +50,14 @@ export function measureLabel(stored: number, quantity: Quantity, system: UnitSys
 export function dotted(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(" · ");
 }
+
+export function sizeLabel(bytes: number): string {
+  const kilobytes = Math.ceil(bytes / 1024);
+  return kilobytes < 1000
+    ? t("units.kilobytes", { value: kilobytes })
+    : t("units.megabytes", { value: numberLabel(kilobytes / 1024, 0, 1) });
+}
+
+export function countLabel(count: number): string {
+  return count > 99 ? "99+" : String(count);
+}

@@ -38,6 +38,12 @@ export function coordinatesLabel({ lat, lon }: LatLon): string {
   return `${lat.toFixed(6)}, ${lon.toFixed(6)}`.replaceAll("-", "−");
 }
 
+export function weakFixLabel(accuracyMetres: number | null, unit: StationUnit): string {
+  return accuracyMetres === null
+    ? t("pin.unknownFix")
+    : t("pin.weakFix", { accuracy: accuracyLabel(accuracyMetres, unit) });
+}
+
 export function accuracyLabel(metres: number, unit: StationUnit): string {
   return `±${distanceLabel(Math.round(metres / metresPer[unit]), unit)}`;
 }

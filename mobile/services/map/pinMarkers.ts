@@ -2,7 +2,7 @@ import { resultOf, type Pin } from "@tackline/rules";
 import type { ClusterMarker, PinMarker } from "../../types/map";
 import { t } from "../i18n";
 import { dotted } from "../labels/numberLabels";
-import { pinName } from "../labels/pinLabels";
+import { outcomeLabel, pinName } from "../labels/pinLabels";
 import type { PinCell } from "../pinService";
 
 export function clusterMarker({
@@ -36,18 +36,14 @@ export function pinMarker(
   pin: Pin,
   { isPending, isDraggable }: Pick<PinMarker, "isPending" | "isDraggable">,
 ): PinMarker {
-  const result = resultOf(pin);
+  const hasFailed = resultOf(pin) === "fail" && !pin.gauge?.rollingCheck;
   return {
     kind: "pin",
     key: pin.id,
     pinId: pin.id,
     point: { lat: pin.lat, lon: pin.lon },
-    label: dotted(
-      pinName(pin),
-      result && t(`result.${result}`),
-      isPending && t("sync.state.pending"),
-    ),
-    face: result === "fail" ? "failed" : pin.type,
+    label: dotted(pinName(pin), outcomeLabel(pin), isPending && t("sync.state.pending")),
+    face: hasFailed ? "failed" : pin.type,
     isPending,
     isDraggable,
   };

@@ -1,0 +1,38 @@
+import type { Files } from "../types/media";
+
+/** One user's photos, recordings and documents, by media path. */
+export interface MediaFolder extends Omit<Files, "list" | "move" | "formWith"> {
+  list(): Promise<string[]>;
+  formWith(path: string, mime: string): Promise<FormData>;
+}
+
+export function mediaFolderOf(files: Files, vaultName: string): MediaFolder {
+  const folder = `media/${vaultName}`;
+  const inFolder = (path: string): string => `${folder}/${path}`;
+
+  /** A file gets its name only once it is whole, so half of one never passes for it. */
+  async function createWhole(
+    path: string,
+    create: (partPath: string) => Promise<void>,
+  ): Promise<void> {
+    const partPath = inFolder(`${path}.part`);
+    try {
+      await create(partPath);
+      await files.move(partPath, inFolder(path));
+    } finally {
+      await files.remove(partPath);
+    }
+  }
+
+  return {
+    list: () => files.list(folder),
+    find: (path) => files.find(inFolder(path)),
+    read: (path) => files.read(inFolder(path)),
+    remove: (path) => files.remove(inFolder(path)),
+    adopt: (uri, path) => files.adopt(uri, inFolder(path)),
+    formWith: (path, mime) => files.formWith(inFolder(path), path, mime),
+    write: (path, bytes) => createWhole(path, (partPath) => files.write(partPath, bytes)),
+    download: (url, path, options) =>
+      createWhole(path, (partPath) => files.download(url, partPath, options)),
+  };
+}
