@@ -7,6 +7,7 @@ import { PIN_ICONS } from "../mobile/constants/pins";
 import { palette, TOUCH_SIZE } from "../mobile/constants/theme";
 import type { PinFace } from "../mobile/types/map";
 import { launchChromium } from "./browser/chromium";
+import { drawSampleFiles } from "./sampleJob/drawings";
 
 const ASSETS = path.join(__dirname, "../mobile/assets");
 const FONT =
@@ -66,7 +67,9 @@ async function main(): Promise<void> {
   );
   await draw(page, "adaptive-icon.png", 1024, mark("white", 0.5));
   await draw(page, "splash.png", 512, mark(palette.action, 1));
+  await draw(page, "notification-icon.png", 96, mark("white", 0.9));
   for (const face of Object.keys(PIN_ICONS)) await drawPin(page, face as PinFace);
+  await drawSampleFiles(page);
   await browser.close();
 }
 

@@ -1,34 +1,50 @@
-// Hermes has no `crypto`, and ids and keys need it from the first line on.
-import { registerRootComponent } from "expo";
-import { createElement } from "react";
+// Hermes has no `crypto`, and ids and keys need it.
 import "react-native-get-random-values";
-import { App } from "./App";
+
+import { audio } from "./device/audio";
+import { backgroundTask } from "./device/backgroundTask";
+import { biometrics } from "./device/biometrics";
+import { cipher } from "./device/cipher";
 import { clock } from "./device/clock";
+import { dictation } from "./device/dictation";
 import { encryptedDatabases } from "./device/encryptedDatabases";
 import { filePicker } from "./device/filePicker";
+import { files } from "./device/files";
 import { GoogleMap } from "./device/GoogleMap";
 import { keychain } from "./device/keychain";
 import { lifecycle } from "./device/lifecycle";
 import { location } from "./device/location";
 import { createNetwork } from "./device/network";
+import { notifier } from "./device/notifier";
+import { PhoneCamera } from "./device/PhoneCamera";
+import { PhonePdf } from "./device/PhonePdf";
+import { pictures } from "./device/pictures";
+import { printer } from "./device/printer";
 import { serverUrl } from "./device/serverUrl";
+import { socketPush } from "./device/socketPush";
 import { system } from "./device/system";
-import { createServices } from "./services";
-import { createAppStore } from "./store";
-import type { Device } from "./types/device";
+import { registerApp } from "./registerApp";
 
-const device: Device = {
+registerApp({
   databases: encryptedDatabases,
   keychain,
+  files,
+  cipher,
   network: createNetwork(serverUrl),
+  openPush: socketPush,
+  notifier,
+  backgroundTask,
   clock,
   lifecycle,
+  system,
+  biometrics,
   location,
   filePicker,
-  system,
+  pictures,
+  audio,
+  dictation,
+  printer,
   MapView: GoogleMap,
-};
-
-const store = createAppStore(createServices(device));
-
-registerRootComponent(() => createElement(App, { device, store }));
+  CameraView: PhoneCamera,
+  PdfView: PhonePdf,
+});

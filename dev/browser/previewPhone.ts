@@ -1,6 +1,8 @@
 import type { Browser, BrowserContextOptions, Locator, Page } from "playwright-core";
 import en from "../../mobile/locales/en.json";
 
+export const PASSCODE = "271140";
+
 export interface Addresses {
   previewUrl: string;
   serverUrl: string;
@@ -63,5 +65,8 @@ export async function signIn(
   await tap(page, words.signIn.usePassword);
   await fill(page, { [words.signIn.email]: email, [words.signIn.password]: password });
   await tap(page, words.signIn.signIn);
+  await tap(page, ...PASSCODE);
+  await shown(page, words.lock.repeat).waitFor();
+  await tap(page, ...PASSCODE, words.lock.notNow);
   await shown(page, words.projects.title).waitFor();
 }

@@ -1,58 +1,44 @@
-import { readFile, stat } from "node:fs/promises";
-import path from "node:path";
-import type { Clock, Device, FilePicker } from "../../mobile/types/device";
+import type { Device } from "../../mobile/types/device";
+import { commonStandIns, type Controls } from "../standIns";
 import { fakeKeychain } from "../standIns/keychain";
-import { fakeLifecycle } from "../standIns/lifecycle";
-import { fakeLocation } from "../standIns/location";
 import { switchedNetwork } from "../standIns/network";
-import type { Switches } from "../standIns/switches";
+import { withTransfers } from "../standIns/transfers";
+import { nodeCapture } from "./capture";
 import { nodeDatabases } from "./databases";
+import { nodeFiles } from "./files";
 import { nodeNetwork } from "./network";
+import { recordingPrinter } from "./printer";
 
 /** What outlives the app on a phone that runs in Node. */
-export interface Hardware {
+export interface Hardware extends Controls {
   serverUrl: string;
   folder: string;
   keychainItems: Record<string, string>;
-  switches: Switches;
-  clock: Clock;
+  languageTags: string[];
   /** The paths that the file picker answers with, one each time. */
   filesToPick: string[];
 }
 
-function scriptedFilePicker(paths: string[]): FilePicker {
+/** A phone for tests and benchmarks. It draws no map and no PDF. */
+export function nodeDevice(hardware: Hardware): Device {
+  const { serverUrl, folder, keychainItems, switches } = hardware;
+  const network = switchedNetwork(nodeNetwork(serverUrl), switches);
   return {
-    async pick() {
-      const uri = paths.shift();
-      return uri ? { uri, name: path.basename(uri), sizeBytes: (await stat(uri)).size } : null;
-    },
-    readBytes: async (uri) => new Uint8Array(await readFile(uri)),
-  };
-}
-
-/** A phone for tests and benchmarks. It draws no map. */
-export function nodeDevice({
-  serverUrl,
-  folder,
-  keychainItems,
-  switches,
-  clock,
-  filesToPick,
-}: Hardware): Device {
-  return {
+    ...commonStandIns(hardware),
+    ...nodeCapture(hardware),
+    network,
     databases: nodeDatabases(folder),
     keychain: fakeKeychain(keychainItems),
-    network: switchedNetwork(nodeNetwork(serverUrl), switches),
-    clock,
-    lifecycle: fakeLifecycle(switches),
-    location: fakeLocation(switches, clock),
-    filePicker: scriptedFilePicker(filesToPick),
+    files: withTransfers(nodeFiles(folder), network),
+    printer: recordingPrinter(),
     system: {
-      languageTags: () => ["en-US"],
+      languageTags: () => hardware.languageTags,
       usesMetric: () => false,
+      timeZone: () => "America/Chicago",
       openSettings: async () => undefined,
       buzz: () => undefined,
     },
     MapView: () => null,
+    PdfView: () => null,
   };
 }

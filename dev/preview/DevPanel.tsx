@@ -1,10 +1,17 @@
 import { useSyncExternalStore, type CSSProperties, type ReactNode } from "react";
 import { samplePoint } from "../sampleJob/road";
-import type { Conditions, Switches } from "../standIns/switches";
+import type { Controls } from "../standIns";
+import type { Conditions } from "../standIns/switches";
+import { sampleAlert } from "./sampleAlert";
 
 const TOGGLES: [keyof Conditions, string][] = [
   ["signal", "Signal"],
   ["locationAllowed", "Location allowed"],
+  ["cameraAllowed", "Camera allowed"],
+  ["microphoneAllowed", "Microphone allowed"],
+  ["notificationsAllowed", "Notifications allowed"],
+  ["biometricsMatch", "Face or finger matches"],
+  ["inACall", "In a call"],
 ];
 
 const FIXES: Record<string, Conditions["gps"]> = {
@@ -13,7 +20,13 @@ const FIXES: Record<string, Conditions["gps"]> = {
   "Route 6, 15+10, ±40 m": { ...samplePoint(1510, -6), accuracyMetres: 40 },
 };
 
-export function DevPanel({ switches }: { switches: Switches }): ReactNode {
+export function DevPanel({
+  switches,
+  notifier,
+  push,
+  onBeAway,
+}: Controls & { onBeAway(): void }): ReactNode {
+  const tray = useSyncExternalStore(notifier.subscribe, notifier.tray);
   const conditions = useSyncExternalStore(switches.subscribe, switches.get);
   const fixName = Object.keys(FIXES).find((name) => FIXES[name]?.lat === conditions.gps?.lat);
   return (
@@ -42,6 +55,13 @@ export function DevPanel({ switches }: { switches: Switches }): ReactNode {
             <option key={name}>{name}</option>
           ))}
         </select>
+        <button onClick={onBeAway}>Be away for 6 minutes</button>
+        <button onClick={() => push.emit(sampleAlert())}>Push an alert</button>
+        {tray.slice(-3).map((notification) => (
+          <button key={notification.id} onClick={() => notifier.tap(notification)}>
+            Notification: {notification.body}
+          </button>
+        ))}
       </div>
     </details>
   );
@@ -50,7 +70,10 @@ export function DevPanel({ switches }: { switches: Switches }): ReactNode {
 const panel: CSSProperties = {
   position: "fixed",
   left: 0,
-  top: "30%",
+  top: "22%",
+  maxWidth: 260,
+  maxHeight: "75%",
+  overflow: "auto",
   font: "13px sans-serif",
   color: "white",
   background: "#222e",

@@ -1,15 +1,16 @@
-import { getDocumentAsync } from "expo-document-picker";
-import { clock } from "../../mobile/device/clock";
+import { createElement } from "react";
 import { openSocket } from "../../mobile/device/socket";
 import { openConnection } from "../../mobile/device/sqliteConnection";
 import { system } from "../../mobile/device/system";
-import type { Databases, Device, FilePicker } from "../../mobile/types/device";
+import type { Databases, Device } from "../../mobile/types/device";
+import { commonStandIns, type Controls } from "../standIns";
 import { fakeKeychain } from "../standIns/keychain";
-import { fakeLifecycle } from "../standIns/lifecycle";
-import { fakeLocation } from "../standIns/location";
 import { switchedNetwork } from "../standIns/network";
-import type { Switches } from "../standIns/switches";
+import { withTransfers } from "../standIns/transfers";
+import { browserCapture } from "./capture";
+import { browserFiles } from "./files";
 import { GridMap } from "./GridMap";
+import { browserPrinter } from "./printer";
 
 const serverUrl = localStorage.getItem("serverUrl") ?? process.env.EXPO_PUBLIC_SERVER_URL ?? "";
 
@@ -22,27 +23,26 @@ const plainDatabases: Databases = {
   },
 };
 
-const browserFilePicker: FilePicker = {
-  async pick(mimeTypes) {
-    const [asset] = (await getDocumentAsync({ type: mimeTypes, base64: false })).assets ?? [];
-    return asset ? { uri: asset.uri, name: asset.name, sizeBytes: asset.size ?? 0 } : null;
-  },
-  readBytes: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
-};
-
-export function previewDevice(switches: Switches): Device {
+export function previewDevice(controls: Controls): Device {
+  const network = switchedNetwork({ serverUrl, httpAdapter: "xhr", openSocket }, controls.switches);
   return {
+    ...commonStandIns(controls),
+    ...browserCapture(controls.switches),
+    network,
     databases: plainDatabases,
     keychain: fakeKeychain(localStorage),
-    network: switchedNetwork({ serverUrl, httpAdapter: "xhr", openSocket }, switches),
-    clock,
-    lifecycle: fakeLifecycle(switches),
-    location: fakeLocation(switches, clock),
-    filePicker: browserFilePicker,
+    files: withTransfers(browserFiles, network),
+    printer: browserPrinter,
     system: {
       ...system,
       openSettings: async () => alert("A phone would open its settings. Use the Dev panel here."),
     },
     MapView: GridMap,
+    PdfView: ({ uri }) =>
+      createElement("iframe", {
+        src: `${uri}#toolbar=0&view=FitH`,
+        title: "PDF",
+        style: { flex: 1, border: 0 },
+      }),
   };
 }

@@ -6,8 +6,11 @@ import { insertProject } from "../../server/database/projects";
 import { insertUser, setPasswordHash } from "../../server/database/users";
 import type { Context } from "../../server/services/context";
 import { hashSecret } from "../../server/services/secrets";
+import { addConversation } from "./conversation";
+import { addFieldNotes } from "./fieldNotes";
 import { SAMPLE_PASSWORD, sampleCompany, samplePeople } from "./people";
 import { addRoadAndPins } from "./pins";
+import { addQualityControl } from "./quality";
 
 async function seed(context: Context): Promise<void> {
   const { pool } = context;
@@ -47,6 +50,9 @@ async function seed(context: Context): Promise<void> {
   const [crew, foreman, office, , secondCrew] = users as [User, User, User, User, User];
   const job = { context, projectId, crew, secondCrew, foreman, office };
   await addRoadAndPins(job);
+  await addQualityControl(job);
+  await addFieldNotes(job);
+  await addConversation(job);
 }
 
 export async function seedOnce(databaseUrl: string, context: Omit<Context, "pool">): Promise<void> {

@@ -7,6 +7,12 @@ export interface Conditions {
   signal: boolean;
   inForeground: boolean;
   locationAllowed: boolean;
+  cameraAllowed: boolean;
+  microphoneAllowed: boolean;
+  notificationsAllowed: boolean;
+  hasBiometrics: boolean;
+  biometricsMatch: boolean;
+  inACall: boolean;
   gps: Omit<GpsFix, "takenAt"> | null;
 }
 
@@ -16,7 +22,18 @@ export interface Switches {
   subscribe(listener: (changes: Partial<Conditions>) => void): Stop;
 }
 
-const USUAL: Conditions = { signal: true, inForeground: true, locationAllowed: true, gps: null };
+const USUAL: Conditions = {
+  signal: true,
+  inForeground: true,
+  locationAllowed: true,
+  cameraAllowed: true,
+  microphoneAllowed: true,
+  notificationsAllowed: true,
+  hasBiometrics: true,
+  biometricsMatch: true,
+  inACall: false,
+  gps: null,
+};
 
 export function createSwitches(start: Partial<Conditions> = {}): Switches {
   const { emit, subscribe } = createEmitter<Partial<Conditions>>();

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { palette, space } from "../constants/theme";
 import { AppText } from "./AppText";
 
-const LARGEST_COUNT = 99;
+import { countLabel } from "../services/labels/numberLabels";
 
 /** Shows nothing for zero. */
 export function CountBadge({ count }: { count: number }): ReactNode {
@@ -11,7 +11,7 @@ export function CountBadge({ count }: { count: number }): ReactNode {
   return (
     <View style={styles.badge}>
       <AppText size="small" colour="surface" bold numberOfLines={1} maxFontSizeMultiplier={1.3}>
-        {count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : count}
+        {countLabel(count)}
       </AppText>
     </View>
   );

@@ -22,7 +22,11 @@ export function PinRow({ pin, stationing, author, onPress }: Props): ReactNode {
       iconColour={pin.type}
       title={pinName(pin)}
       detail={dotted(placeLabel(pin, stationing), author)}
-      end={(pin.gauge ?? pin.core) && <ResultBadge result={resultOf(pin)} />}
+      end={
+        (pin.gauge ?? pin.core) && (
+          <ResultBadge result={resultOf(pin)} isRollingCheck={pin.gauge?.rollingCheck} />
+        )
+      }
       onPress={onPress}
     />
   );

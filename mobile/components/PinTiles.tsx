@@ -1,4 +1,4 @@
-import type { PinType } from "@tackline/rules";
+import { pinTypes, type PinType } from "@tackline/rules";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -8,13 +8,11 @@ import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
-const TYPES: PinType[] = ["poi", "gauge", "core"];
-
 export function PinTiles({ onPress }: { onPress(type: PinType): void }): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
-      {TYPES.map((type) => (
+      {pinTypes.map((type) => (
         <Touchable
           key={type}
           accessibilityHint={t("map.tileHint")}

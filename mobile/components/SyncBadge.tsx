@@ -6,6 +6,7 @@ const LOOKS = {
   synced: { tone: "pass", icon: "cloud-check-outline" },
   pending: { tone: "waiting", icon: "clock-outline" },
   failed: { tone: "fail", icon: "cloud-alert" },
+  conflict: { tone: "fail", icon: "call-split" },
 } as const;
 
 export function SyncBadge({ state }: { state: keyof typeof LOOKS }): ReactNode {

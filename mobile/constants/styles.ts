@@ -4,6 +4,7 @@ import { COLUMN_WIDTH, corners, palette, space } from "./theme";
 export const commonStyles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
+  cover: { position: "absolute", inset: 0, backgroundColor: palette.surface },
   row: { flexDirection: "row", alignItems: "center", gap: space.medium },
   stack: { gap: space.medium },
   centredText: { textAlign: "center" },

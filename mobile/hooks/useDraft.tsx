@@ -7,8 +7,8 @@ import {
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppDialog } from "../components/AppDialog";
-import { dropDraft, keepDraft, selectDraftContent } from "../store/draftSlice";
-import { showError } from "../store/toastSlice";
+import { dropDraft, dropFilesOfDraft, keepDraft, selectDraftContent } from "../store/draftSlice";
+import { showError, showSaved } from "../store/toastSlice";
 import { useAppDispatch, useAppSelector } from "./useStore";
 
 interface DraftKeeper {
@@ -16,6 +16,8 @@ interface DraftKeeper {
   leaveDialog: ReactNode;
   /** Call once the form is saved. The screen can then be left without a question. */
   finish(): Promise<void>;
+  /** Finishes, says so, and goes back. */
+  leaveSaved(toast: string): Promise<void>;
 }
 
 /** What this screen held when the app last died, if it was reopened for that reason. */
@@ -24,8 +26,11 @@ export function useRestoredDraft<Content>(): Content | undefined {
   return useAppSelector((state) => selectDraftContent(state, key)) as Content | undefined;
 }
 
-/** Stores `content` with the screen's route while `isChanged`, so that the next start reopens it. */
-export function useDraft(content: unknown, isChanged: boolean): DraftKeeper {
+/**
+ * Stores `content` with the screen's route while `isChanged`, so that the next start reopens it.
+ * While there is a `stepBack`, Back calls that and the screen stays.
+ */
+export function useDraft(content: unknown, isChanged: boolean, stepBack?: () => void): DraftKeeper {
   const { t } = useTranslation();
   const { key, name, params } = useRoute();
   const navigation = useNavigation();
@@ -41,9 +46,11 @@ export function useDraft(content: unknown, isChanged: boolean): DraftKeeper {
     );
   }, [dispatch, draftJson, key]);
 
-  usePreventRemove(isChanged, ({ data }) =>
-    isFinished.current ? navigation.dispatch(data.action) : setLeaving(data.action),
-  );
+  usePreventRemove(isChanged || stepBack !== undefined, ({ data }) => {
+    if (isFinished.current) navigation.dispatch(data.action);
+    else if (stepBack) stepBack();
+    else setLeaving(data.action);
+  });
 
   async function finish(): Promise<void> {
     isFinished.current = true;
@@ -53,7 +60,14 @@ export function useDraft(content: unknown, isChanged: boolean): DraftKeeper {
   async function handleDiscard(action: NavigationAction): Promise<void> {
     setLeaving(null);
     await finish();
+    await dispatch(dropFilesOfDraft(draftJson ?? ""));
     navigation.dispatch(action);
+  }
+
+  async function leaveSaved(toast: string): Promise<void> {
+    await finish();
+    await dispatch(showSaved(toast));
+    navigation.goBack();
   }
 
   const leaveDialog = leaving && (
@@ -65,5 +79,5 @@ export function useDraft(content: unknown, isChanged: boolean): DraftKeeper {
       onDismiss={() => setLeaving(null)}
     />
   );
-  return { leaveDialog, finish };
+  return { leaveDialog, finish, leaveSaved };
 }

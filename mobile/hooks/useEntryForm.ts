@@ -27,7 +27,7 @@ interface Options<Name extends string, Output> {
   /** Stored values to start from. */
   start?: Partial<Record<NoInfer<Name>, unknown>> | null;
   /** A draft to carry on with. */
-  typed?: Typed;
+  typed?: Partial<Typed>;
 }
 
 export interface EntryForm<Name extends string, Output> extends Typed {

@@ -1,5 +1,5 @@
 import { CommonActions, useNavigation } from "@react-navigation/native";
-import { canSetAlignment } from "@tackline/rules";
+import { canAdminister, canManageMembers, canSetAlignment } from "@tackline/rules";
 import { useTranslation } from "react-i18next";
 import type { IconName } from "../components/Icon";
 import type { MenuEntry } from "../components/TopBar";
@@ -11,7 +11,7 @@ interface Destination {
   screen: keyof RouteParams;
   title: string;
   icon: IconName;
-  isOffered: boolean;
+  isOffered?: boolean;
 }
 
 /** The top bar's menu: the open project's screens, then the app's. */
@@ -24,6 +24,14 @@ export function useMenu(currentScreen: string, projectId: string | undefined): M
   );
 
   const inProject: Destination[] = [
+    { screen: "GalleryScreen", title: t("photos.title"), icon: "image-multiple-outline" },
+    { screen: "MixesScreen", title: t("mix.listTitle"), icon: "layers-triple-outline" },
+    {
+      screen: "MembersScreen",
+      title: t("members.title"),
+      icon: "account-group-outline",
+      isOffered: isOpen && canManageMembers(user, [user.id]),
+    },
     {
       screen: "AlignmentSetupScreen",
       title: t("alignment.title"),
@@ -31,11 +39,20 @@ export function useMenu(currentScreen: string, projectId: string | undefined): M
       isOffered: isOpen && canSetAlignment(user),
     },
   ];
-  const anywhere: Destination[] = [];
+  const anywhere: Destination[] = [
+    { screen: "OutboxScreen", title: t("outbox.title"), icon: "tray-arrow-up" },
+    {
+      screen: "AdminScreen",
+      title: t("admin.title"),
+      icon: "domain",
+      isOffered: canAdminister(user),
+    },
+    { screen: "SettingsScreen", title: t("settings.title"), icon: "cog-outline" },
+  ];
 
   function entriesFor(destinations: Destination[], params?: object): MenuEntry[] {
     return destinations
-      .filter(({ screen, isOffered }) => isOffered && screen !== currentScreen)
+      .filter(({ screen, isOffered = true }) => isOffered && screen !== currentScreen)
       .map(({ screen, title, icon }) => ({
         title,
         icon,

@@ -3,6 +3,7 @@ import { launchChromium } from "../../dev/browser/chromium";
 import {
   fill,
   openPreviewPhone,
+  PASSCODE,
   pickFile,
   setSwitch,
   shown,
@@ -50,6 +51,7 @@ test(
     await shown(crew, "27-114 · 1 pending").waitFor();
 
     await crew.reload();
+    await tap(crew, ...PASSCODE);
     await shown(crew, "1 pending").waitFor();
     await setSwitch(crew, "Signal", true);
 

@@ -1,9 +1,9 @@
 import { act, configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { App } from "../../mobile/App";
 import { createPool } from "../../server/database/pool";
-import { createJob } from "./company";
+import { createJob, PASSWORD } from "./company";
 import { ListMap } from "./ListMap";
-import { signedInPhone } from "./phone";
+import { PASSCODE, signedInPhone } from "./phone";
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -43,6 +43,8 @@ export function launchApp(phone) {
 /** Launches the app and gets past the lock. */
 export async function openApp(phone) {
   launchApp(phone);
+  await tap(...PASSCODE);
+  await gone("Enter your PIN");
 }
 
 /** The user's phone, with the project's map on its screen. */
@@ -93,4 +95,10 @@ export async function recordReading({ wet = "145", moisture = "5.0", target = "1
   await type({ "Wet density": wet, Moisture: moisture, "Target max density": target });
   await tap("Save reading");
   await screen.findByTestId("map");
+}
+
+export async function signInOnScreen({ email }, password = PASSWORD) {
+  await tap("Use a password");
+  await type({ "Company email": email, Password: password });
+  await tap("Sign in", ...PASSCODE, ...PASSCODE, "Not now");
 }

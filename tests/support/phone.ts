@@ -4,6 +4,8 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { nodeDevice } from "../../dev/node/device";
 import { manualClock } from "../../dev/node/manualClock";
+import { fakeNotifier } from "../../dev/standIns/notifier";
+import { fakePush } from "../../dev/standIns/push";
 import { createSwitches } from "../../dev/standIns/switches";
 import { createServices } from "../../mobile/services";
 import { listHistory } from "../../mobile/services/historyService";
@@ -11,13 +13,16 @@ import { listOutbox } from "../../mobile/services/outboxService";
 import { queryRecords } from "../../mobile/services/recordService";
 import { createAppStore } from "../../mobile/store";
 import { saveAlignment } from "../../mobile/store/alignmentSlice";
+import { choosePasscode } from "../../mobile/store/lockSlice";
 import { findPin, savePin } from "../../mobile/store/pinSlice";
 import { startApp } from "../../mobile/store/sessionSlice";
-import { loadUnsent, selectPendingCount, syncNow } from "../../mobile/store/syncSlice";
+import { loadUnsent, selectPendingCount } from "../../mobile/store/syncSlice";
 import { startSession } from "../../server/services/sessionService";
 import { afterThisTest } from "./cleanUp";
 import { faultyDevice } from "./faultyDevice";
 import { AT_13_50, passingReading, STRAIGHT_LINE } from "./records";
+
+export const PASSCODE = "135790";
 
 /** The app without its screens: the real store, services, sync worker and SQLite. */
 export class Phone {
@@ -26,6 +31,9 @@ export class Phone {
   filesToPick = [];
   clock = manualClock();
   switches = createSwitches();
+  notifier = fakeNotifier(this.switches);
+  push = fakePush();
+  languageTags = ["en-US"];
   /** `onRequest(request, forward)`, `beforeStatement(sql)` and `blocksSockets`. */
   faults = {};
 
@@ -58,6 +66,7 @@ export class Phone {
   async signIn(user) {
     await this.services.begin(await startSession(this.job.server, user));
     await this.dispatch(startApp());
+    await this.dispatch(choosePasscode(PASSCODE, false));
     await this.sync();
   }
 
@@ -89,7 +98,7 @@ export class Phone {
   }
 
   sync() {
-    return this.dispatch(syncNow());
+    return this.services.session().worker.sync();
   }
 
   loseSignal() {

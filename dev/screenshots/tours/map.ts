@@ -1,5 +1,4 @@
-import path from "node:path";
-import { fill, pickFile, setSwitch, tap } from "../../browser/previewPhone";
+import { fill, setSwitch, shown, tap } from "../../browser/previewPhone";
 import { like, type Tour } from "../tour";
 
 export const map: Tour = {
@@ -39,10 +38,9 @@ export const map: Tour = {
     await tap(page, common.menu);
     await shoot("menu");
     await tap(page, alignment.title);
-    await shoot("alignment");
-    await pickFile(page, alignment.import, path.join(__dirname, "../../../LOOK.md"));
-    await shoot("alignment-refused");
+    await shown(page, alignment.save).waitFor();
     await tap(page, common.back);
+    await page.getByTestId("map").filter({ visible: true }).waitFor();
     await setSwitch(page, "Location allowed", false);
     await page.getByTestId("map").hover();
     await page.mouse.wheel(0, 1000);

@@ -24,7 +24,11 @@ export function PinChooser({ pins, stationing, onChoose, onClose }: Props): Reac
   }
 
   return (
-    <AppDialog title={t("map.choosePin")} onDismiss={onClose}>
+    <AppDialog
+      title={t("map.choosePin")}
+      text={pins.length === 0 ? t("map.noPins") : undefined}
+      onDismiss={onClose}
+    >
       <Section>
         {pins.map((pin) => (
           <PinRow

@@ -66,12 +66,12 @@ export function useMapCamera({ region, stationing, home, focus }: Options): MapC
     if (isOnTheJob) dispatch(followingChanged(true));
     else if (home) lookAt(home);
   });
-  const handleFocus = useEffectEvent(aimAt);
+  const handleFocus = useEffectEvent(() => focus && aimAt(focus));
   const hasHome = home !== null;
 
   useEffect(() => void dispatch(mapSettled(region)), [dispatch, region]);
   useEffect(() => handleNews(), [fix, isFollowing, hasHome, stationing]);
-  useEffect(() => focus && handleFocus(focus), [focus]);
+  useEffect(() => handleFocus(), [focus?.lat, focus?.lon]);
   useEffect(() => () => void dispatch(mapClosed()), [dispatch]);
 
   return {

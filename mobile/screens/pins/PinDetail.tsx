@@ -11,35 +11,35 @@ import { GaugeResult } from "../../components/GaugeResult";
 import { ListRow } from "../../components/ListRow";
 import { Page } from "../../components/Page";
 import { Placeholder } from "../../components/Placeholder";
-import { Section } from "../../components/Section";
-import { SyncBadge } from "../../components/SyncBadge";
 import { PIN_ICONS } from "../../constants/pins";
 import { useLoad } from "../../hooks/useLoad";
 import { useOpenPinForm } from "../../hooks/useOpenPinForm";
 import { useStationing } from "../../hooks/useStationing";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
-import { momentLabel } from "../../services/labels/dateLabels";
 import { pinName, testFacts } from "../../services/labels/pinLabels";
 import { coordinatesLabel, placeLabel } from "../../services/labels/placeLabels";
 import { selectActor, selectIsProjectOpen, selectNames } from "../../store/directorySlice";
 import { deletePin, loadPinDetail, selectPinDetail } from "../../store/pinSlice";
 import { selectUnits } from "../../store/settingsSlice";
-import { selectSyncState } from "../../store/syncSlice";
 import type { Navigation, PinParams } from "../../types/navigation";
+import { Byline } from "../Byline";
 import { DeleteButton } from "../DeleteButton";
+import { PinAttachments } from "./PinAttachments";
 import { PinHistory } from "./PinHistory";
+import { RetestLinks } from "./RetestLinks";
 
-export function PinDetail({
-  projectId,
-  pinId,
-  onDeleted,
-}: PinParams & { onDeleted(): void }): ReactNode {
+interface Props extends PinParams {
+  onOpenPin(pinId: string): void;
+  onDeleted(): void;
+}
+
+export function PinDetail({ projectId, pinId, onOpenPin, onDeleted }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
   const dispatch = useAppDispatch();
   const stationing = useStationing(projectId);
   const detail = useAppSelector((state) => selectPinDetail(state, pinId));
-  const syncState = useAppSelector((state) => selectSyncState(state, pinId));
+
   const isOpen = useAppSelector((state) => selectIsProjectOpen(state, projectId));
   const user = useAppSelector(selectActor);
   const names = useAppSelector(selectNames);
@@ -86,14 +86,10 @@ export function PinDetail({
       />
       {pin.gauge && <GaugeResult numbers={pin.gauge} units={units} />}
       {pin.core && <CoreResult core={pin.core} />}
+      <RetestLinks pin={pin} onOpenPin={onOpenPin} />
       <FactGrid facts={testFacts(pin, units)} />
-      <Section>
-        <ListRow
-          title={names[pin.createdBy] ?? ""}
-          detail={momentLabel(pin.createdAt)}
-          end={<SyncBadge state={syncState} />}
-        />
-      </Section>
+      <PinAttachments projectId={projectId} pinId={pinId} />
+      <Byline record={pin} />
       <PinHistory pin={pin} history={history} names={names} units={units} />
       {mayEdit && (
         <Columns>

@@ -1,5 +1,6 @@
-import { useEffect, type ReactNode } from "react";
+import { type ReactNode } from "react";
 import { useAppSelector } from "../../hooks/useStore";
+import { useTitle } from "../../hooks/useTitle";
 import { pinName } from "../../services/labels/pinLabels";
 import { selectPinDetail } from "../../store/pinSlice";
 import type { ScreenProps } from "../../types/navigation";
@@ -7,11 +8,13 @@ import { PinDetail } from "./PinDetail";
 
 export function PinDetailScreen({ route, navigation }: ScreenProps<"PinDetailScreen">): ReactNode {
   const pin = useAppSelector((state) => selectPinDetail(state, route.params.pinId)?.pin);
-  const title = pin && pinName(pin);
+  useTitle(pin && pinName(pin));
 
-  useEffect(() => {
-    if (title) navigation.setOptions({ title });
-  }, [navigation, title]);
-
-  return <PinDetail {...route.params} onDeleted={navigation.goBack} />;
+  return (
+    <PinDetail
+      {...route.params}
+      onOpenPin={(pinId) => navigation.push("PinDetailScreen", { ...route.params, pinId })}
+      onDeleted={navigation.goBack}
+    />
+  );
 }

@@ -13,12 +13,12 @@ import { useStationing } from "../../hooks/useStationing";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { useTask } from "../../hooks/useTask";
 import { savedLabel } from "../../services/labels/pinLabels";
-import { accuracyLabel, coordinatesLabel, placeLabel } from "../../services/labels/placeLabels";
+import { coordinatesLabel, placeLabel, weakFixLabel } from "../../services/labels/placeLabels";
 import { selectStationUnit } from "../../store/alignmentSlice";
 import { savePin, type PinContent } from "../../store/pinSlice";
-import { showSaved } from "../../store/toastSlice";
 import type { ScreenProps } from "../../types/navigation";
 import { StationDialog } from "../map/StationDialog";
+import { FormPhotos } from "../photos/FormPhotos";
 
 type FormScreenProps = ScreenProps<"PoiFormScreen">;
 
@@ -38,7 +38,13 @@ export function PinForm<Name extends string, Output>({
 }: Props<Name, Output>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation<FormScreenProps["navigation"]>();
-  const { projectId, pinId, place, editing } = useRoute<FormScreenProps["route"]>().params;
+  const {
+    projectId,
+    pinId,
+    place,
+    editing,
+    captures = [],
+  } = useRoute<FormScreenProps["route"]>().params;
   const dispatch = useAppDispatch();
   const stationing = useStationing(projectId);
   const unit = useAppSelector((state) => selectStationUnit(state, projectId));
@@ -47,19 +53,16 @@ export function PinForm<Name extends string, Output>({
   const [dialog, setDialog] = useState<"station" | "weakFix" | null>(null);
   const draft = useDraft(
     { texts: form.texts, units: form.units },
-    isRestored || form.isChanged || place !== firstPlace,
+    isRestored || form.isChanged || place !== firstPlace || captures.length > 0,
   );
   const task = useTask();
-  const accuracy = place.weakFix?.accuracyMetres ?? null;
 
   async function save(values: Output): Promise<void> {
     setDialog(null);
     const pin = await dispatch(
-      savePin({ id: pinId, projectId, place, editing, ...toContent(values) }),
+      savePin({ id: pinId, projectId, place, editing, captures, ...toContent(values) }),
     );
-    await draft.finish();
-    await dispatch(showSaved(savedLabel(pin)));
-    navigation.goBack();
+    await draft.leaveSaved(savedLabel(pin));
   }
 
   function handleSave(): Promise<void> {
@@ -82,6 +85,7 @@ export function PinForm<Name extends string, Output>({
         onPress={stationing ? () => setDialog("station") : undefined}
       />
       {children}
+      <FormPhotos ownerId={pinId} />
       {draft.leaveDialog}
       {dialog === "station" && (
         <StationDialog
@@ -97,11 +101,7 @@ export function PinForm<Name extends string, Output>({
       {dialog === "weakFix" && (
         <AppDialog
           title={t("pin.weakFixTitle")}
-          text={
-            accuracy === null
-              ? t("pin.unknownFix")
-              : t("pin.weakFix", { accuracy: accuracyLabel(accuracy, unit) })
-          }
+          text={weakFixLabel(place.weakFix?.accuracyMetres ?? null, unit)}
           action={{ label: t("pin.saveAnyway"), onPress: () => task.run(() => form.submit(save)) }}
           onDismiss={() => setDialog(null)}
         >

@@ -14,9 +14,11 @@ import type * as z from "zod";
 import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
 import { FormField } from "../../components/FormField";
+import { LanguageRow } from "../../components/LanguageRow";
 import { Mark } from "../../components/Mark";
 import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
+import { Section } from "../../components/Section";
 import { commonStyles } from "../../constants/styles";
 import { palette, space } from "../../constants/theme";
 import { useEntryForm } from "../../hooks/useEntryForm";
@@ -25,6 +27,7 @@ import { useTask } from "../../hooks/useTask";
 import { TEXT } from "../../services/formFields";
 import { errorLabel } from "../../services/labels/errorLabels";
 import { requestCode, selectSignOutReason, signIn } from "../../store/sessionSlice";
+import { changeLanguage } from "../../store/settingsSlice";
 
 type Step = "email" | "code" | "password";
 type Entries = { email: string } | CodeSignIn | PasswordSignIn;
@@ -37,7 +40,7 @@ const SCHEMAS: Record<Step, z.ZodType<Entries>> = {
 const FIELDS = { email: TEXT, code: TEXT, password: TEXT };
 
 export function SignInScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const dispatch = useAppDispatch();
   const reason = useAppSelector(selectSignOutReason);
   const [step, setStep] = useState<Step>("email");
@@ -140,6 +143,12 @@ export function SignInScreen(): ReactNode {
             />
           </>
         )}
+        <Section>
+          <LanguageRow
+            value={i18n.language}
+            onChange={(language) => dispatch(changeLanguage(language))}
+          />
+        </Section>
       </Page>
     </SafeAreaView>
   );
