@@ -69,6 +69,9 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_ID,
@@ -122,7 +125,16 @@ const config: ExpoConfig = {
     ["expo-audio", { enableBackgroundPlayback: false }],
     ["expo-speech-recognition", { speechRecognitionPermission: en.permission.speech }],
     "expo-background-task",
-    ["expo-build-properties", { android: { extraMavenRepos: [NOTIFEE_LIBRARIES] } }],
+    [
+      "expo-build-properties",
+      {
+        android: {
+          extraMavenRepos: [NOTIFEE_LIBRARIES],
+          // The PDF viewer brings its own copy of a library that React Native has too.
+          packagingOptions: { pickFirst: ["**/libc++_shared.so"] },
+        },
+      },
+    ],
   ],
 };
 

@@ -15,7 +15,7 @@ import { useTask } from "../hooks/useTask";
 import type { ListedAlert } from "../services/alertService";
 import { linkTo } from "../services/announcer";
 import { alertLabel } from "../services/labels/alertLabels";
-import { momentLabel } from "../services/labels/dateLabels";
+import { shortMomentLabel } from "../services/labels/dateLabels";
 import { countLabel, dotted } from "../services/labels/numberLabels";
 import {
   linkTapped,
@@ -60,7 +60,7 @@ export function AlertsScreen({ route, navigation }: ScreenProps<"AlertsScreen">)
         detail={dotted(
           projects.find(({ id }) => id === alert.projectId)?.name,
           names[alert.createdBy],
-          momentLabel(alert.createdAt),
+          shortMomentLabel(alert.createdAt),
         )}
         onPress={() => dispatch(linkTapped(linkTo(alert)))}
       />

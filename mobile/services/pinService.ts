@@ -41,6 +41,8 @@ const SQL = {
        WHERE op = 'create' AND pins.project_id = ?1 AND deleted = 0 AND type = ?2 AND retest_of IS NULL
        ORDER BY position DESC LIMIT 1),
       (SELECT id FROM pins WHERE project_id = ?1 AND deleted = 0 AND type = ?2 AND created_by = ?3 AND retest_of IS NULL
+       ORDER BY created_at DESC LIMIT 1),
+      (SELECT id FROM pins WHERE project_id = ?1 AND deleted = 0 AND type = ?2 AND retest_of IS NULL
        ORDER BY created_at DESC LIMIT 1)
     )`,
   nearest: `
@@ -74,11 +76,12 @@ export async function getNewestPin(sql: Sql, projectId: string): Promise<Pin | n
   return pin ?? null;
 }
 
+/** Where the user has made none, or no user is given, it is the project's latest. */
 export async function getLatestPinBy(
   sql: Sql,
   projectId: string,
   type: PinType,
-  userId: string,
+  userId: string | null,
 ): Promise<Pin | null> {
   const [pin] = await queryRecords<Pin>(sql, SQL.latestBy, [projectId, type, userId]);
   return pin ?? null;

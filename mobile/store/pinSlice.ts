@@ -84,7 +84,8 @@ export function startPinForm(
   return async (_dispatch, _getState, { session }) => {
     const { database, userId } = session();
     return {
-      previous: await getLatestPinBy(database, projectId, type, userId),
+      // Cores are numbered through the whole project, whoever cuts them.
+      previous: await getLatestPinBy(database, projectId, type, type === "core" ? null : userId),
       nextTestNo: await getNextTestNo(database, projectId),
     };
   };

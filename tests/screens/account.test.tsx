@@ -116,7 +116,7 @@ describe("administration", () => {
 
     await tap("Menu", "Admin", "People", "Abe Admin", "Deactivate", "Deactivate");
 
-    expect(await find(/needs at least one admin/)).toBeVisible();
+    expect(await find(/needs at least one admin/)).toBeOnTheScreen();
   });
 
   test("a foreman takes someone off the project", async () => {

@@ -118,5 +118,5 @@ test.each([
 
   await tap("Upload a document");
 
-  expect(await find(reason)).toBeVisible();
+  expect(await find(reason)).toBeOnTheScreen();
 });

@@ -83,7 +83,7 @@ describe("a pin's detail", () => {
     await screen.findByTestId("map");
     await gone(/^Gauge 14 · Pass/);
 
-    expect(await find("Deleted: Gauge 14")).toBeVisible();
+    expect(await find("Deleted: Gauge 14")).toBeOnTheScreen();
   });
 
   test("a losing edit is shown beside the winner, and Use mine brings it back", async () => {

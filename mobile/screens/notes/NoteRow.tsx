@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ListRow } from "../../components/ListRow";
 import { SyncBadge } from "../../components/SyncBadge";
 import { useAppSelector } from "../../hooks/useStore";
-import { momentLabel } from "../../services/labels/dateLabels";
+import { shortMomentLabel } from "../../services/labels/dateLabels";
 import { dotted } from "../../services/labels/numberLabels";
 import { pinName } from "../../services/labels/pinLabels";
 import { noteName } from "../../services/labels/recordLabels";
@@ -27,7 +27,7 @@ export function NoteRow({
       title={noteName(note)}
       detail={dotted(
         names[note.createdBy],
-        momentLabel(note.createdAt),
+        shortMomentLabel(note.createdAt),
         photoCount > 0 && t("photos.count", { count: photoCount }),
       )}
       end={syncState !== "synced" && <SyncBadge state={syncState} />}

@@ -16,7 +16,7 @@ import { useOpenPinForm } from "../../hooks/useOpenPinForm";
 import { useRefresh } from "../../hooks/useRefresh";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { useTask } from "../../hooks/useTask";
-import { momentLabel } from "../../services/labels/dateLabels";
+import { shortMomentLabel } from "../../services/labels/dateLabels";
 import { refusalLabel } from "../../services/labels/errorLabels";
 import { dotted } from "../../services/labels/numberLabels";
 import { labelsOf } from "../../services/labels/recordLabels";
@@ -63,7 +63,7 @@ export function UnsentCard({ work }: { work: UnsentWork }): ReactNode {
         title={record.deleted ? t("delete.done", { name }) : name}
         detail={dotted(
           project?.name,
-          isBlocked ? t("outbox.blocked") : momentLabel(record.updatedAt),
+          isBlocked ? t("outbox.blocked") : shortMomentLabel(record.updatedAt),
         )}
         end={<SyncBadge state={refusal ? "failed" : "pending"} />}
       />

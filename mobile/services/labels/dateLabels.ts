@@ -1,19 +1,41 @@
+import type { Language } from "@tackline/rules";
+import type { Locale } from "date-fns";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { format } from "date-fns/format";
-import { t } from "../i18n";
+import { isThisYear } from "date-fns/isThisYear";
+import { enUS } from "date-fns/locale/en-US";
+import { es } from "date-fns/locale/es";
+import { fr } from "date-fns/locale/fr";
+import { ht } from "date-fns/locale/ht";
+import { pl } from "date-fns/locale/pl";
+import { ptBR } from "date-fns/locale/pt-BR";
+import { uk } from "date-fns/locale/uk";
+import { i18n, t } from "../i18n";
 
 type Moment = string | number;
 
+const LOCALES: Record<Language, Locale> = { en: enUS, es, fr, ht, pl, pt: ptBR, uk };
+
+function inLanguage(moment: Moment, pattern: string): string {
+  return format(moment, pattern, { locale: LOCALES[i18n.language as Language] });
+}
+
 export function dayLabel(moment: Moment): string {
-  return format(moment, "PP");
+  return inLanguage(moment, "PP");
 }
 
 export function timeLabel(moment: Moment): string {
-  return format(moment, "p");
+  return inLanguage(moment, "p");
 }
 
 export function momentLabel(moment: Moment): string {
-  return format(moment, "PPp");
+  return inLanguage(moment, "PPp");
+}
+
+/** For rows of a list: without this year's number, and never broken over two lines. */
+export function shortMomentLabel(moment: Moment): string {
+  const withoutYear = i18n.language === "en" ? "MMM d, p" : "d MMM, p";
+  return inLanguage(moment, isThisYear(moment) ? withoutYear : "PP").replaceAll(" ", "\u00a0");
 }
 
 export function syncedLabel(syncedAt: number | null, now: number): string {
@@ -22,7 +44,7 @@ export function syncedLabel(syncedAt: number | null, now: number): string {
   if (minutes < 2) return t("sync.justNow");
   return minutes < 60
     ? t("sync.minutesAgo", { minutes })
-    : t("sync.at", { moment: momentLabel(syncedAt) });
+    : t("sync.at", { moment: shortMomentLabel(syncedAt) });
 }
 
 /** `4:07` */
