@@ -1,6 +1,6 @@
 import type { LatLon } from "@tackline/rules";
 import { useEffect, useImperativeHandle, useRef, useState, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import MapView, {
   Marker,
   Polyline,
@@ -12,6 +12,8 @@ import { pinImageOf } from "../constants/pinImages";
 import type { MapMarker, MapViewProps, Region } from "../types/map";
 
 const MIDDLE = { x: 0.5, y: 0.5 };
+// Android ignores `icon`. On iOS, `image` is a view, which would need tracking.
+const PICTURE_PROP = Platform.OS === "ios" ? "icon" : "image";
 const MOVE_MS = 300;
 const DRAWING_MS = 500;
 const LAYERS: Record<MapMarker["kind"], number> = {
@@ -64,7 +66,7 @@ function GoogleMarker({
   return (
     <Marker
       {...common}
-      icon={pinImageOf(marker)}
+      {...{ [PICTURE_PROP]: pinImageOf(marker) }}
       draggable={marker.isDraggable}
       onDragEnd={({ nativeEvent }) => onPinDrop?.(marker, toLatLon(nativeEvent.coordinate))}
     />
