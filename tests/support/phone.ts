@@ -34,7 +34,7 @@ export class Phone {
   notifier = fakeNotifier(this.switches);
   push = fakePush();
   languageTags = ["en-US"];
-  /** `onRequest(request, forward)`, `beforeStatement(sql)` and `blocksSockets`. */
+  /** `faultyDevice` lists them. */
   faults = {};
 
   constructor(job) {
