@@ -55,7 +55,7 @@ function spotAt(job: Job, place: number): Spot {
     technician: night % 2 === 0 ? job.crew : job.secondCrew,
     night,
     hoursIn: (7 * ((place - 1) % PLACES_A_NIGHT)) / PLACES_A_NIGHT,
-    station: 1000 + place * FEET_BETWEEN_PLACES,
+    station: 1005 + place * FEET_BETWEEN_PLACES,
     offset,
     lot: String(Math.ceil(place / PLACES_IN_A_LOT)),
     area: offset === JOINT_OFFSET ? "joint" : "mat",

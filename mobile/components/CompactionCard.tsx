@@ -49,5 +49,5 @@ export function CompactionCard({
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
-  figures: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  figures: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
 });

@@ -1,7 +1,13 @@
 import type { ReviewedTest, Stationing } from "@tackline/rules";
 import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View, type GestureResponderEvent, type LayoutChangeEvent } from "react-native";
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type GestureResponderEvent,
+  type LayoutChangeEvent,
+} from "react-native";
 import { SvgXml } from "react-native-svg";
 import { TOUCH_SIZE, typeScale } from "../constants/theme";
 import { chartSvg } from "../services/chart/chartSvg";
@@ -16,14 +22,22 @@ interface Props {
 }
 
 const HEIGHT = 160;
+// Beyond this the figures on the axes would leave no room for the tests.
+const LARGEST_FONT_SCALE = 1.4;
 const WIDTH_BEFORE_LAYOUT = 300;
 
 export function CompactionChart({ tests, stationing, onOpenPin }: Props): ReactNode {
   const { t } = useTranslation();
   const [width, setWidth] = useState(WIDTH_BEFORE_LAYOUT);
+  const scale = Math.min(useWindowDimensions().fontScale, LARGEST_FONT_SCALE);
   const chart = useMemo(
-    () => layOutChart(tests, stationing, { width, height: HEIGHT, fontSize: typeScale.small }),
-    [tests, stationing, width],
+    () =>
+      layOutChart(tests, stationing, {
+        width,
+        height: HEIGHT * scale,
+        fontSize: typeScale.small * scale,
+      }),
+    [tests, stationing, width, scale],
   );
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -62,5 +76,5 @@ export function CompactionChart({ tests, stationing, onOpenPin }: Props): ReactN
 
 const styles = StyleSheet.create({
   // A touch is located within the view that it lands on, which must be this one.
-  picture: { height: HEIGHT, pointerEvents: "box-only" },
+  picture: { overflow: "hidden", pointerEvents: "box-only" },
 });

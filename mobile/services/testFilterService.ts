@@ -56,8 +56,11 @@ export async function listFilterOptions(
   sql: Sql,
   project: Project,
   { name, day, limit }: OptionsQuery,
+  now: number,
 ): Promise<string[]> {
-  if (name === "day") return listShiftDays(sql, project, limit);
+  // The shift under way is always there, since its standard counts are taken before its first test.
+  if (name === "day")
+    return [...new Set([shiftDayOf(now, project), ...(await listShiftDays(sql, project, limit))])];
   const { text, values } = conditionOf(scopeOf(project, { day }));
   const rows = await sql.all<{ name: string }>(SQL.names(name, text), [...values, limit]);
   return rows.map((row) => row.name);

@@ -24,7 +24,8 @@ const CONDITIONS: [keyof TestScope, string][] = [
   ["until", "created_at < ?"],
   // SQLite takes a partial index only where the query repeats the index's own condition.
   ["lot", "lot = ? AND lot <> ''"],
-  ["lift", "lift = ? AND lift <> ''"],
+  // Most tests share a lift. `likely` says so, and any narrower index then comes first.
+  ["lift", "likely(lift = ?) AND lift <> ''"],
 ];
 
 const NO_LIMIT = -1;
@@ -35,8 +36,7 @@ const SQL = {
   // Most failures end at their first retest. Leaving those out keeps a season's worth unread.
   possiblyOpen: (scope: string) => `
     SELECT record FROM pins AS failure WHERE ${scope} AND result = 'fail' AND NOT EXISTS (
-      SELECT 1 FROM pins WHERE retest_of = failure.id
-      AND deleted = 0 AND result = 'pass' AND NOT rolling_check
+      SELECT 1 FROM pins WHERE retest_of = failure.id AND deleted = 0 AND result = 'pass'
     ) ORDER BY created_at DESC`,
   awaitingLab: (scope: string) => `
     SELECT record FROM pins WHERE ${scope} AND type = 'core' AND result IS NULL

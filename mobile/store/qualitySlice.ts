@@ -7,6 +7,7 @@ import {
   listFilterOptions,
   listShiftDays,
   type FilteredTests,
+  type FilterName,
   type OptionsQuery,
   type TestFilter,
 } from "../services/testFilterService";
@@ -18,8 +19,8 @@ interface TestsView extends Partial<FilteredTests> {
   /** The newest shift with a test, or else the one under way. */
   latestDay?: string;
   lots?: LotFigures[];
-  /** What the filter that is being chosen can be set to. */
-  options?: { name: OptionsQuery["name"]; values: string[] };
+  /** What each filter can be set to. */
+  options?: Partial<Record<FilterName, string[]>>;
 }
 
 export interface ViewKey {
@@ -94,11 +95,12 @@ export function loadLotFigures({ projectId, viewId, lots }: ViewKey & { lots: st
 }
 
 export function loadFilterOptions({ projectId, viewId, ...query }: ViewKey & OptionsQuery): Thunk {
-  return async (dispatch, getState, { session }) => {
+  return async (dispatch, getState, { session, device }) => {
     const project = selectProject(getState(), projectId);
     if (!project) return;
-    const values = await listFilterOptions(session().database, project, query);
-    dispatch(viewLoaded({ viewId, options: { name: query.name, values } }));
+    const values = await listFilterOptions(session().database, project, query, device.clock.now());
+    const { options } = selectTestsView(getState(), viewId);
+    dispatch(viewLoaded({ viewId, options: { ...options, [query.name]: values } }));
   };
 }
 

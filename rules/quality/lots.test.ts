@@ -18,10 +18,16 @@ test("a lot has a count, a mean, a deviation, a range and a PWL", () => {
   expect(lotFiguresOf(faaLot)).toMatchObject([
     {
       count: 4,
-      compaction: { mean: 97.95, deviation: expect.closeTo(1.15), lowest: 96.6, highest: 99.3 },
+      compaction: { mean: 97.95, deviation: 1.15, lowest: 96.6, highest: 99.3 },
       pwl: 98,
     },
   ]);
+});
+
+test("a mean of exactly 93.125 is rounded up", () => {
+  const [{ compaction }] = lotFiguresOf([93, 93, 93.2, 93.3].map((percent) => reviewed(percent)));
+
+  expect(compaction.mean).toBe(93.13);
 });
 
 test.each([

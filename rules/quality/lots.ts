@@ -1,3 +1,4 @@
+import Big from "big.js";
 import type { TestArea } from "../records/densityTests";
 import { groupBy } from "./groupBy";
 import { percentWithinLimits } from "./percentWithinLimits";
@@ -30,10 +31,17 @@ export function withStanding(tests: ReviewedTest[], standing: Standing): Reviewe
   return tests.filter((entry) => entry.standing === standing);
 }
 
+/** In decimal and half up, so that every phone shows the same figure. */
+function roundToHundredth(value: number): number {
+  return Big(value).round(2, Big.roundHalfUp).toNumber();
+}
+
 function compactionOf(values: number[]): LotFigures["compaction"] {
   if (values.length === 0) return null;
+  const { mean, deviation } = spreadOf(values);
   return {
-    ...spreadOf(values),
+    mean: roundToHundredth(mean),
+    deviation: deviation === null ? null : roundToHundredth(deviation),
     lowest: values.reduce((a, b) => Math.min(a, b)),
     highest: values.reduce((a, b) => Math.max(a, b)),
   };
@@ -50,10 +58,16 @@ function figuresOf(part: LotPart, tests: ReviewedTest[]): LotFigures {
   };
 }
 
-/** Lot 9 before lot 10, gauges before cores, and mat before joint. */
+/** Puts lot 9 before lot 10. */
+function compareNames(a: string, b: string): number {
+  const padded = (name: string): string =>
+    name.replace(/\d+/g, (digits) => digits.padStart(12, "0"));
+  return padded(a) < padded(b) ? -1 : 1;
+}
+
+/** Within a lot, gauges come before cores, and mat before joint. */
 function sortKeyOf({ lot, type, area, specMinPct }: LotPart): string {
-  const key = [lot, type === "core", area === "joint", specMinPct].join("\n");
-  return key.replace(/\d+/g, (digits) => digits.padStart(12, "0"));
+  return [lot, type === "core", area === "joint", specMinPct].join("\n");
 }
 
 function isInALot({ test, standing }: ReviewedTest): boolean {
@@ -63,9 +77,9 @@ function isInALot({ test, standing }: ReviewedTest): boolean {
 export function lotFiguresOf(tests: ReviewedTest[]): LotFigures[] {
   return groupBy(tests.filter(isInALot), (entry) => JSON.stringify(partOf(entry)))
     .map((group) => figuresOf(partOf(group[0]), group))
-    .sort((a, b) => (sortKeyOf(a) < sortKeyOf(b) ? -1 : 1));
+    .sort((a, b) => compareNames(sortKeyOf(a), sortKeyOf(b)));
 }
 
 export function lotsNamedBy(tests: ReviewedTest[]): string[] {
-  return [...new Set(tests.filter(isInALot).map(({ test }) => test.lot))];
+  return [...new Set(tests.filter(isInALot).map(({ test }) => test.lot))].sort(compareNames);
 }

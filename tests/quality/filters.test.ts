@@ -25,7 +25,7 @@ async function optionsOf(phone, query) {
   await phone.dispatch(
     loadFilterOptions({ projectId: phone.job.projectId, viewId: "list", limit: 30, ...query }),
   );
-  return phone.select(selectTestsView, "list").options.values;
+  return phone.select(selectTestsView, "list").options[query.name];
 }
 
 test.each([
@@ -47,10 +47,16 @@ test("a long list starts with its newest tests", async () => {
   expect(await technician.listed({}, 3)).toEqual([2, 3, 4]);
 });
 
-test("only shifts with tests are offered, newest first", async () => {
+test("past shifts without tests are not offered", async () => {
   const { phone } = await twoNights();
 
   expect(await optionsOf(phone, { name: "day" })).toEqual(["2027-06-12", "2027-06-09"]);
+});
+
+test("the shift under way is offered before its first test", async () => {
+  const { phone } = await startShift(server);
+
+  expect(await optionsOf(phone, { name: "day" })).toEqual(["2027-06-09"]);
 });
 
 test("the lots offered are those of the chosen shift", async () => {

@@ -75,3 +75,11 @@ test("stations follow today's alignment", async () => {
     expect.stringContaining("| 53+50.00 |"),
   ]);
 });
+
+test("a test off the alignment is placed by its coordinates", async () => {
+  const { technician } = await afterAFailure({ station: 1000, offset: 600 });
+
+  expect(await reportTable(technician, "Gauge readings")).toEqual([
+    expect.stringContaining("| 40.000000, −96.697858 |"),
+  ]);
+});

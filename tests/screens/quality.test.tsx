@@ -145,7 +145,8 @@ test("tapping a point of the chart opens its pin", async () => {
   await tap("Tests");
 
   const chart = await find("A chart of the tests that are listed below");
-  await fire(chart, "responderRelease", { nativeEvent: { locationX: 146, locationY: 44 } });
+  const besideTheOnlyPoint = { locationX: 145, locationY: 55 };
+  await fire(chart, "responderRelease", { nativeEvent: besideTheOnlyPoint });
 
   expect(await find("On wet density, target 155.0 pcf")).toBeVisible();
 });

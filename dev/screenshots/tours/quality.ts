@@ -1,5 +1,5 @@
 import type { Page } from "playwright-core";
-import { fill, shown, tap } from "../../browser/previewPhone";
+import { fill, setSwitch, shown, tap } from "../../browser/previewPhone";
 import { like, type Tour } from "../tour";
 
 async function scrollTo(page: Page, text: string | RegExp): Promise<void> {
@@ -18,6 +18,12 @@ export const quality: Tour = {
     await tap(page, "Route 6 overlay", tests.title);
     await shown(page, tests.chart).waitFor();
     await shoot("tests");
+    await tap(page, report.title);
+    await shown(page, shift.edit).waitFor();
+    await shoot("daily-report");
+    await tap(page, shift.edit);
+    await shoot("shift-form");
+    await tap(page, common.back, common.back);
     await scrollTo(page, lots.title);
     await shoot("tests-rows");
     await tap(page, lots.title);
@@ -25,19 +31,19 @@ export const quality: Tour = {
     await tap(page, lots.title, like(tests.shiftOf));
     await shoot("tests-shifts");
     await tap(page, tests.all.day, tests.failing);
+    await shown(page, result.pass).waitFor({ state: "hidden" });
     await shoot("tests-failing");
     await tap(page, result.fail);
     await shoot("failure-open");
+    // Without signal the retest stays on this phone, and the other tours still find the failure open.
+    await setSwitch(page, "Signal", false);
     await tap(page, retest.action);
+    await shown(page, gauge.save).waitFor();
     await fill(page, { [field.wetDensity]: "144.8" });
     await shoot("retest-form");
     await tap(page, gauge.save);
     await shown(page, retest.closed).waitFor();
     await shoot("failure-closed");
-    await tap(page, common.back, report.title);
-    await shoot("daily-report");
-    await tap(page, shift.edit);
-    await shoot("shift-form");
 
     await backToProjects(page, common.back);
     await tap(page, "Airport Road widening", tests.title);
@@ -62,5 +68,16 @@ export const quality: Tour = {
     await tap(page, gauge.save, pin.type.core);
     await scrollTo(page, test.areaLabel);
     await shoot("core-form-mix");
+
+    await tap(page, common.back, common.menu, mix.listTitle, "SP 12.5 surface");
+    await fill(page, { [field.targetDensity]: "156.2" });
+    await tap(page, mix.save);
+    await shown(page, mix.add).waitFor();
+    await tap(page, common.back, tests.title);
+    await scrollTo(page, test.rollingCheck);
+    await shoot("tests-tonight");
+    await tap(page, test.rollingCheck, common.edit);
+    await scrollTo(page, mix.changed);
+    await shoot("mix-changed");
   },
 };

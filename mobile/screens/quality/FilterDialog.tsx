@@ -26,7 +26,7 @@ export function FilterDialog({ view, name, filter, onChoose, onClose }: Props): 
   const { t } = useTranslation();
   const [shown, setShown] = useState(PAGE_SIZE);
   const options = useAppSelector((state) => selectTestsView(state, view.viewId).options);
-  const values = options?.name === name ? options.values : [];
+  const values = options?.[name] ?? [];
   useLoad(loadFilterOptions, { ...view, name, day: filter.day, limit: shown + 1 }, ["pin"]);
 
   return (

@@ -28,25 +28,29 @@ export function TestFilters({ view, filter, onChange }: Props): ReactNode {
   }
 
   return (
-    <View style={styles.chips}>
-      <FilterChip icon="calendar" label={shiftLabel} onPress={() => setChoosing("day")} />
-      <FilterChip
-        role="checkbox"
-        aria-checked={onlyOpenFailures}
-        icon={onlyOpenFailures ? "checkbox-marked" : "checkbox-blank-outline"}
-        label={t("tests.failing")}
-        isOn={onlyOpenFailures}
-        onPress={() => onChange({ onlyOpenFailures: !onlyOpenFailures })}
-      />
-      {BY_NAME.map((name) => (
+    <View style={styles.rows}>
+      <View style={styles.chips}>
+        <FilterChip icon="calendar" label={shiftLabel} onPress={() => setChoosing("day")} />
         <FilterChip
-          key={name}
-          icon="filter-variant"
-          label={filterLabel(name, filter[name])}
-          isOn={filter[name] !== undefined}
-          onPress={() => setChoosing(name)}
+          role="checkbox"
+          aria-checked={onlyOpenFailures}
+          icon={onlyOpenFailures ? "checkbox-marked" : "checkbox-blank-outline"}
+          label={t("tests.failing")}
+          isOn={onlyOpenFailures}
+          onPress={() => onChange({ onlyOpenFailures: !onlyOpenFailures })}
         />
-      ))}
+      </View>
+      <View style={styles.chips}>
+        {BY_NAME.map((name) => (
+          <FilterChip
+            key={name}
+            icon="filter-variant"
+            label={filterLabel(name, filter[name])}
+            isOn={filter[name] !== undefined}
+            onPress={() => setChoosing(name)}
+          />
+        ))}
+      </View>
       {choosing && (
         <FilterDialog
           view={view}
@@ -61,5 +65,6 @@ export function TestFilters({ view, filter, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: "row", flexWrap: "wrap", gap: space.small },
+  rows: { gap: space.small },
+  chips: { flexDirection: "row", gap: space.small },
 });

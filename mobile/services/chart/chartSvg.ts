@@ -12,6 +12,11 @@ function diamond({ x, y }: Mark, r: number): string {
   return `M${x - reach} ${y} L${x} ${y - reach} L${x + reach} ${y} L${x} ${y + reach} Z`;
 }
 
+function triangle({ x, y }: Mark, r: number): string {
+  const reach = 1.25 * r;
+  return `M${x - reach} ${y + r} L${x} ${y - reach} L${x + reach} ${y + r} Z`;
+}
+
 function cross({ x, y }: Mark, r: number): string {
   return `M${x - r} ${y - r} L${x + r} ${y + r} M${x - r} ${y + r} L${x + r} ${y - r}`;
 }
@@ -20,11 +25,12 @@ function cross({ x, y }: Mark, r: number): string {
 const LOOKS: { kind: MarkKind; shape: typeof circle; fill: string; stroke: string }[] = [
   { kind: "rollingCheck", shape: circle, fill: "none", stroke: palette.action },
   { kind: "gauge", shape: circle, fill: palette.pass, stroke: "none" },
+  { kind: "joint", shape: triangle, fill: palette.pass, stroke: "none" },
   { kind: "core", shape: diamond, fill: palette.core, stroke: "none" },
   { kind: "fail", shape: cross, fill: "none", stroke: palette.fail },
 ];
 
-/** One path for each kind, so that a phone draws four views however many tests there are. */
+/** One path for each kind, so that a phone draws few views however many tests there are. */
 function marksOf({ marks, fontSize }: Chart): Markup[] {
   const radius = Math.round(fontSize / 3.5);
   return LOOKS.flatMap(({ kind, shape, fill, stroke }) => {
@@ -50,11 +56,14 @@ function axesOf({ plot, percentTicks, stationTicks, fontSize: em }: Chart): Mark
 }
 
 function limitsOf({ plot, limits, fontSize: em }: Chart): Markup[] {
-  return limits.map(
-    ({ percent, y }) => markup`
-      <path d="M${plot.left} ${y} H${plot.right}" stroke="${palette.fail}" stroke-width="${em / 10}" stroke-dasharray="5 4"/>
-      <text x="${plot.right + em / 4}" y="${y + em / 3}" fill="${palette.fail}">${numberLabel(percent, 1, 2)}</text>`,
-  );
+  return limits.map(({ percent, y }, index) => {
+    const isCrowded = limits.slice(0, index).some((other) => Math.abs(other.y - y) < em);
+    return markup`
+      <path d="M${plot.left} ${y} H${plot.right}"
+        stroke="${palette.fail}" stroke-width="${em / 10}" stroke-dasharray="5 4"/>
+      <text x="${plot.right + em / 4}" y="${y + em / 3}"
+        fill="${palette.fail}">${isCrowded ? "" : numberLabel(percent, 1, 2)}</text>`;
+  });
 }
 
 /** The one picture that both the Tests screen and the report show. */

@@ -7,7 +7,7 @@ export interface ChartSize {
   fontSize: number;
 }
 
-export type MarkKind = "rollingCheck" | "gauge" | "core" | "fail";
+export type MarkKind = "rollingCheck" | "gauge" | "core" | "joint" | "fail";
 
 export interface Mark {
   pinId: string;
@@ -29,6 +29,8 @@ export interface Chart extends ChartSize {
 function kindOf({ pin, test, standing }: ReviewedTest): MarkKind {
   if (standing === "rollingCheck") return standing;
   if (test.result === "fail") return "fail";
+  // A joint has a minimum of its own, so it can pass below the line that the mat must reach.
+  if (test.area === "joint") return "joint";
   return pin.core ? "core" : "gauge";
 }
 

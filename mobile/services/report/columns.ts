@@ -22,6 +22,8 @@ export interface TestColumn {
   decimals?: [number, number];
 }
 
+export type ColumnSet = Record<string, (report: DailyReport) => TestColumn>;
+
 type ReadNumber = (entry: PlacedTest) => number | null | undefined;
 
 export function placeTests(tests: ReviewedTest[], { stationing }: DailyReport): PlacedTest[] {

@@ -40,8 +40,15 @@ export const pageStyle = markup`
   table { width: 100%; table-layout: fixed; border-collapse: collapse; }
   table + table { margin-top: -1px; }
   tr { page-break-inside: avoid; }
-  th, td { padding: ${CELL_PADDING}px; border: 1px solid ${palette.rule}; text-align: left; vertical-align: top; }
-  th { background: ${palette.page}; font-size: ${FONT_SIZE - 1}px; vertical-align: bottom; }
+  th, td { padding: ${CELL_PADDING}px; border: 1px solid ${palette.rule}; text-align: left; }
+  td { vertical-align: top; }
+  th {
+    background: ${palette.page};
+    font-size: ${FONT_SIZE - 1}px;
+    vertical-align: bottom;
+    -webkit-hyphens: auto;
+    hyphens: auto;
+  }
   .number { text-align: right; }
   .failed { color: ${palette.fail}; background: ${palette.fail}14; }
   .aside { color: ${palette.muted}; font-style: italic; }

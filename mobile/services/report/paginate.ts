@@ -7,6 +7,8 @@ import { headingsHeight, rowHeight, tableHtml, textHeight, type Column, type Row
 export interface Block {
   content: Markup;
   height: number;
+  /** Signatures on an otherwise empty page would vouch for nothing. */
+  isNeverAlone?: boolean;
 }
 
 /** Runs on over as many pages as it needs. */
@@ -57,19 +59,30 @@ function piecesOf(table: Table, room: number): Block[] {
   return pieces;
 }
 
+function roomOn(page: Block[]): number {
+  return page.reduce((room, { height }) => room - height, BODY_HEIGHT);
+}
+
+/** Starts the page after `full`, and takes a block off that one if it must not start alone. */
+function pageStartedBy(block: Block, full: Block[]): Block[] {
+  const takesCompany =
+    block.isNeverAlone && full.length > 1 && roomOn([...full.slice(-1), block]) >= 0;
+  return takesCompany ? [...full.splice(-1), block] : [block];
+}
+
 /** iOS prints a table's headings only once and numbers no page, so the report breaks its own pages. */
 export function paginate(parts: (Block | Table)[]): Markup[][] {
-  const pages: Markup[][] = [];
-  let room = 0;
+  let page: Block[] = [];
+  const pages = [page];
   for (const part of parts) {
-    for (const { content, height } of "rows" in part ? piecesOf(part, room) : [part]) {
-      if (height > room) {
-        pages.push([]);
-        room = BODY_HEIGHT;
+    for (const block of "rows" in part ? piecesOf(part, roomOn(page)) : [part]) {
+      if (block.height <= roomOn(page)) {
+        page.push(block);
+      } else {
+        page = pageStartedBy(block, page);
+        pages.push(page);
       }
-      pages.at(-1)?.push(content);
-      room -= height;
     }
   }
-  return pages;
+  return pages.map((blocks) => blocks.map(({ content }) => content));
 }

@@ -52,7 +52,11 @@ function signatureBlock(): Block {
   const lines = [t("report.signature.technician"), t("report.signature.inspector")].map(
     (signer) => markup`<p>${signer}</p><p>${t("report.signature.date")}</p>`,
   );
-  return { content: markup`<div class="signatures">${lines}</div>`, height: 62 };
+  return {
+    content: markup`<div class="signatures">${lines}</div>`,
+    height: 62,
+    isNeverAlone: true,
+  };
 }
 
 export function reportHtml(report: DailyReport): string {

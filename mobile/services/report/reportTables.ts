@@ -12,7 +12,7 @@ import { testColumns, type ColumnName } from "./testColumns";
 /** The columns of a table, in order, each with its width. */
 type Layout = Partial<Record<ColumnName, number>>;
 
-const WHERE: Layout = { technician: 80, station: 52, offset: 35 };
+const WHERE: Layout = { technician: 80, location: 56, offset: 35 };
 const WORK: Layout = { mix: 80, lot: 26, lift: 48, area: 34 };
 const VERDICT: Layout = { compaction: 56, limits: 62, result: 64, remarks: 74 };
 const READING: Layout = { depth: 34, wetDensity: 40, moisture: 42, dryDensity: 40, target: 40 };

@@ -1,36 +1,18 @@
-import {
-  dryDensityIn,
-  formatStation,
-  jobTimeOf,
-  type GaugeReading,
-  type Pin,
-} from "@tackline/rules";
+import { jobTimeOf } from "@tackline/rules";
 import { t } from "../i18n";
-import { unitLabel } from "../labels/numberLabels";
 import { pinName } from "../labels/pinLabels";
 import { jobMomentLabel, jobTimeLabel } from "../labels/shiftLabels";
 import { limitsLabel, testNumber } from "../labels/testLabels";
-import {
-  measureColumn,
-  numberColumn,
-  percentColumn,
-  textColumn,
-  withUnit,
-  type TestColumn,
-} from "./columns";
-import { remarksOn, resultLabel, type DailyReport } from "./dailyReport";
-
-/** Asphalt has no moisture, and so no dry density. */
-function moistReading({ gauge }: Pin): GaugeReading | null {
-  return gauge?.material === "asphalt" ? null : gauge;
-}
-
-function inStationUnit(heading: string, { stationing, project }: DailyReport): string {
-  return withUnit(heading, t(`units.${stationing?.unit ?? project.stationUnit}`));
-}
+import { percentColumn, textColumn, withUnit, type ColumnSet } from "./columns";
+import { remarksOn, resultLabel } from "./dailyReport";
+import { measurementColumns } from "./measurementColumns";
+import { placeColumns } from "./placeColumns";
 
 /** Every column of the PDF's tables and of the CSV, so that the two cannot disagree. */
 export const testColumns = {
+  ...placeColumns,
+  ...measurementColumns,
+
   name: () => textColumn(t("report.column.test"), ({ pin }) => pinName(pin)),
   type: () => textColumn(t("report.column.type"), ({ pin }) => t(`pin.type.${pin.type}`)),
   number: () => textColumn(t("report.column.testNo"), ({ pin }) => testNumber(pin)),
@@ -49,26 +31,6 @@ export const testColumns = {
   technician: ({ names }) =>
     textColumn(t("report.column.technician"), ({ pin }) => names[pin.createdBy]),
 
-  station: ({ stationing }) =>
-    textColumn(
-      t("field.station"),
-      ({ place }) => stationing && place && formatStation(place.station, stationing.unit),
-    ),
-  stationValue: (report) =>
-    numberColumn(
-      inStationUnit(t("report.column.stationValue"), report),
-      2,
-      ({ place }) => place?.station,
-    ),
-  offset: (report) =>
-    numberColumn(
-      inStationUnit(t("field.offset"), report),
-      report.stationing?.unit === "m" ? 2 : 1,
-      ({ place }) => place?.offset,
-    ),
-  latitude: () => numberColumn(t("report.column.latitude"), 8, ({ pin }) => pin.lat),
-  longitude: () => numberColumn(t("report.column.longitude"), 8, ({ pin }) => pin.lon),
-
   mix: () => textColumn(t("mix.title"), ({ test }) => test.mixName),
   material: () =>
     textColumn(
@@ -78,37 +40,6 @@ export const testColumns = {
   lot: () => textColumn(t("test.lot"), ({ test }) => test.lot),
   lift: () => textColumn(t("field.lift"), ({ test }) => test.lift),
   area: () => textColumn(t("test.areaLabel"), ({ test }) => t(`test.area.${test.area}`)),
-
-  depth: ({ units }) =>
-    measureColumn(t("field.depthIn"), "length", units, ({ pin }) => pin.gauge?.depthIn),
-  wetDensity: ({ units }) =>
-    measureColumn(t("field.wetDensity"), "density", units, ({ pin }) => pin.gauge?.wetDensity),
-  moisture: () =>
-    percentColumn(t("field.moisturePct"), ({ pin }) => moistReading(pin)?.moisturePct),
-  dryDensity: ({ units }) =>
-    numberColumn(
-      withUnit(t("report.column.dryDensity"), unitLabel("density", units)),
-      1,
-      ({ pin }) => {
-        const reading = moistReading(pin);
-        return reading && dryDensityIn(reading, units);
-      },
-    ),
-  target: ({ units }) =>
-    measureColumn(
-      t("report.column.target"),
-      "density",
-      units,
-      ({ pin }) => pin.gauge?.targetDensity,
-    ),
-
-  thickness: ({ units }) =>
-    measureColumn(t("field.thickness"), "length", units, ({ pin }) => pin.core?.thickness),
-  bulkSG: () => numberColumn(t("field.bulkSG"), 3, ({ pin }) => pin.core?.bulkSG),
-  maxSG: () => numberColumn(t("field.maxSG"), 3, ({ pin }) => pin.core?.maxSG),
-  airVoids: () => percentColumn(t("report.column.airVoids"), ({ pin }) => pin.core?.airVoidsPct),
-  labStatus: () =>
-    textColumn(t("field.labStatus"), ({ pin }) => pin.core && t(`core.lab.${pin.core.labStatus}`)),
 
   compaction: () => percentColumn(t("field.compactionPct"), ({ test }) => test.compactionPct),
   minimum: () => percentColumn(t("field.specMinPct"), ({ test }) => test.specMinPct),
@@ -122,6 +53,6 @@ export const testColumns = {
     ),
   remarks: ({ names }) =>
     textColumn(t("report.column.remarks"), (entry) => remarksOn(entry, names)),
-} satisfies Record<string, (report: DailyReport) => TestColumn>;
+} satisfies ColumnSet;
 
 export type ColumnName = keyof typeof testColumns;
