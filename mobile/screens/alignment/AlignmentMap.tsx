@@ -6,11 +6,11 @@ import { palette } from "../../constants/theme";
 import { useDevice } from "../../hooks/useDevice";
 import { useAppSelector } from "../../hooks/useStore";
 import { useViewport } from "../../hooks/useViewport";
-import { previewOverlay } from "../../services/map/alignmentOverlay";
 import { NOWHERE_IN_PARTICULAR, regionShowing, workingRegion } from "../../services/map/region";
 import { selectBaseMap, selectFix } from "../../store/mapSlice";
 import type { MapHandle, MapMarker } from "../../types/map";
 import { pointsOf, type Line } from "./line";
+import { previewOverlay } from "./previewOverlay";
 
 interface Props {
   line: Line;

@@ -1,10 +1,8 @@
 import {
-  courseBetween,
   formatStation,
   isWithin,
   METRES_PER_DEGREE,
   metresPer,
-  RADIANS_PER_DEGREE,
   stepAside,
   travel,
   type Equation,
@@ -12,7 +10,6 @@ import {
   type LatLon,
   type Stationing,
   type StationUnit,
-  type Vertex,
 } from "@tackline/rules";
 import { palette } from "../../constants/theme";
 import type { MapLine, MapMarker } from "../../types/map";
@@ -26,27 +23,30 @@ export interface Overlay {
 // Every 100 units, and sparser only where labels would run into each other.
 const TICK_INTERVALS = [100, 200, 500, 1000, 2000, 5000, 10_000, 20_000, 50_000, 100_000];
 const MOST_TICKS = 30;
-const MOST_EQUATIONS = 10;
 
 // In points on the screen.
 const TICK_SPACING = 72;
 const TICK_REACH = 11;
 const LABEL_REACH = { upright: 50, level: 28 };
 const EQUATION_REACH = 68;
-const LABEL_WIDTH = 80;
-const LABEL_HEIGHT = 26;
+const EQUATION_SPACING = 160;
+export const LABEL_HEIGHT = 26;
 const FINEST_DETAIL = 4;
 
-function thinned(points: LatLon[], metres: number): LatLon[] {
+function spacedOut<Point extends LatLon>(points: Point[], metres: number): Point[] {
   const degrees = metres / METRES_PER_DEGREE;
-  const kept: LatLon[] = [];
+  const kept: Point[] = [];
   for (const point of points) {
     const last = kept[kept.length - 1];
     const isApart =
       !last || Math.abs(point.lat - last.lat) + Math.abs(point.lon - last.lon) > degrees;
-    if (isApart || point === points[points.length - 1]) kept.push(point);
+    if (isApart) kept.push(point);
   }
   return kept;
+}
+
+function thinned(points: LatLon[], metres: number): LatLon[] {
+  return [...spacedOut(points.slice(0, -1), metres), ...points.slice(-1)];
 }
 
 /** A label is wider than it is tall, so it stands further off a road that runs up the screen. */
@@ -60,11 +60,11 @@ function crossLine(key: string, at: Heading, color: string, scale: number): MapL
   return { key: `${key} ${at.lat} ${at.lon}`, points, color, width: 3 };
 }
 
-function stationLabel(label: string, at: LatLon, point: LatLon): MapMarker {
+export function stationLabel(label: string, at: LatLon, point: LatLon): MapMarker {
   return { kind: "station", key: `station ${label} ${at.lat} ${at.lon}`, point, label };
 }
 
-function raised(point: LatLon, metres: number): LatLon {
+export function raised(point: LatLon, metres: number): LatLon {
   return travel(point, { metres, azimuth: 0 });
 }
 
@@ -82,17 +82,6 @@ function equationLabels(
   ];
 }
 
-/** The first and last station in full, over the upper end and under the lower. */
-function endLabels(vertices: Vertex[], unit: StationUnit, viewport: Viewport): MapMarker[] {
-  const [first, last] = [vertices[0], vertices.at(-1)];
-  if (!first || !last) return [];
-  const rise = LABEL_HEIGHT * metresPerPoint(viewport) * (first.lat > last.lat ? 1 : -1);
-  return [
-    stationLabel(formatStation(first.station, unit), first, raised(first, rise)),
-    stationLabel(formatStation(last.station, unit), last, raised(last, -rise)),
-  ];
-}
-
 /** The part of the alignment that is in view, with its ticks, its equations and their labels. */
 export function alignmentOverlay(stationing: Stationing, viewport: Viewport): Overlay {
   const view = drawnBounds(viewport.region);
@@ -102,9 +91,10 @@ export function alignmentOverlay(stationing: Stationing, viewport: Viewport): Ov
   );
   const inView = interval ? stationing.ticksWithin(view, interval) : [];
   const ticks = inView.filter((_, index) => index % Math.ceil(inView.length / MOST_TICKS) === 0);
-  const equations = stationing.equations
-    .filter((equation) => isWithin(equation, view))
-    .slice(0, MOST_EQUATIONS);
+  const equations = spacedOut(
+    stationing.equations.filter((equation) => isWithin(equation, view)),
+    EQUATION_SPACING * scale,
+  );
   const stretches = stationing
     .stretchesWithin(view)
     .map((points) => thinned(points, FINEST_DETAIL * scale));
@@ -139,24 +129,4 @@ export function alignmentOverlay(stationing: Stationing, viewport: Viewport): Ov
       ...equations.flatMap((equation) => equationLabels(equation, stationing.unit, scale)),
     ],
   };
-}
-
-function overlap(one: MapMarker, other: MapMarker, scale: number): boolean {
-  const { metres, azimuth } = courseBetween(one.point, other.point);
-  const across = Math.abs(metres * Math.sin(azimuth * RADIANS_PER_DEGREE));
-  const up = Math.abs(metres * Math.cos(azimuth * RADIANS_PER_DEGREE));
-  return across < LABEL_WIDTH * scale && up < LABEL_HEIGHT * scale;
-}
-
-/** The same for a line that is about to be saved, where other labels give way to its two ends. */
-export function previewOverlay(
-  vertices: Vertex[],
-  stationing: Stationing,
-  viewport: Viewport,
-): Overlay {
-  const { lines, markers } = alignmentOverlay(stationing, viewport);
-  const ends = endLabels(vertices, stationing.unit, viewport);
-  const scale = metresPerPoint(viewport);
-  const clear = markers.filter((marker) => !ends.some((end) => overlap(marker, end, scale)));
-  return { lines, markers: [...clear, ...ends] };
 }
