@@ -13,6 +13,8 @@ buildSync({
   bundle: true,
   platform: "node",
   target: "node20",
+  // The root tsconfig extends Expo's, which a server does not install.
+  tsconfigRaw: { compilerOptions: { strict: true } },
   // The rules are TypeScript, so they are compiled in. Every other package loads as installed.
   packages: "external",
   alias: { "@tackline/rules": "../rules" },

@@ -3,13 +3,18 @@ import path from "node:path";
 import type { MediaStore } from "./mediaStore";
 import { prepareSpool, spool } from "./spool";
 
-async function flush(fileOrFolder: string): Promise<void> {
-  const handle = await open(fileOrFolder);
+async function flush(fileOrFolder: string, flags: string): Promise<void> {
+  const handle = await open(fileOrFolder, flags);
   try {
     await handle.sync();
   } finally {
     await handle.close();
   }
+}
+
+/** A new name outlasts a power cut only once its folder is flushed. Windows has no such call. */
+async function flushFolder(folder: string): Promise<void> {
+  if (process.platform !== "win32") await flush(folder, "r");
 }
 
 function hasCode(error: unknown, code: string): boolean {
@@ -22,7 +27,7 @@ export async function openDiskStore(root: string): Promise<MediaStore> {
 
   async function keep(file: string, key: string): Promise<void> {
     const target = path.join(root, key);
-    await flush(file);
+    await flush(file, "r+");
     await mkdir(path.dirname(target), { recursive: true });
     try {
       // Unlike a rename, a link never replaces a file that is there.
@@ -30,8 +35,8 @@ export async function openDiskStore(root: string): Promise<MediaStore> {
     } catch (error) {
       if (!hasCode(error, "EEXIST")) throw error;
     }
-    await flush(path.dirname(target));
-    await flush(root);
+    await flushFolder(path.dirname(target));
+    await flushFolder(root);
   }
 
   return {
