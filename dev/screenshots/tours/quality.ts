@@ -2,6 +2,8 @@ import type { Page } from "playwright-core";
 import { fill, setSwitch, shown, tap } from "../../browser/previewPhone";
 import { like, type Tour } from "../tour";
 
+const SURFACE_MIX = "SP 12.5 surface";
+
 async function scrollTo(page: Page, text: string | RegExp): Promise<void> {
   await shown(page, text).evaluate((element) => element.scrollIntoView());
 }
@@ -56,11 +58,11 @@ export const quality: Tour = {
     await backToProjects(page, common.back);
     await tap(page, "Route 6 overlay", common.menu, mix.listTitle);
     await shoot("mixes");
-    await tap(page, "SP 12.5 surface");
+    await tap(page, SURFACE_MIX);
     await shoot("mix-form");
-    await tap(page, common.back, common.back, pin.type.gauge, mix.none);
+    await tap(page, common.back, common.back, pin.type.gauge, SURFACE_MIX);
     await shoot("choose-mix");
-    await tap(page, "SP 12.5 surface", test.rollingCheck);
+    await tap(page, SURFACE_MIX, test.rollingCheck);
     await fill(page, { [field.wetDensity]: "139.2" });
     await shoot("rolling-check");
     await scrollTo(page, field.depthIn);
@@ -69,7 +71,7 @@ export const quality: Tour = {
     await scrollTo(page, test.areaLabel);
     await shoot("core-form-mix");
 
-    await tap(page, common.back, common.menu, mix.listTitle, "SP 12.5 surface");
+    await tap(page, common.back, common.menu, mix.listTitle, SURFACE_MIX);
     await fill(page, { [field.targetDensity]: "156.2" });
     await tap(page, mix.save);
     await shown(page, mix.add).waitFor();
