@@ -1,5 +1,5 @@
 import { SIGNED_OUT_CLOSE_CODE } from "@tackline/rules";
-import * as userService from "../../server/services/userService";
+import { inTransaction } from "../../server/database/pool";
 import { PASSWORD } from "../support/company";
 import { serverForThisFile } from "../support/server";
 import { changeUser, recordsOf, signedInJob } from "./support/job";
@@ -15,6 +15,25 @@ beforeEach(async () => {
 
 function invite(email = `nia@${job.company.domain}`) {
   return job.admin.call("POST", "/admin/users", { email, displayName: "Nia New", role: "foreman" });
+}
+
+async function countWaitingForLocks() {
+  const { rowCount } = await server.pool.query(
+    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+  );
+  return rowCount;
+}
+
+/** A change to a user also writes to the company's row. Holding that lets none finish too early. */
+async function overlapping(...requests) {
+  const replies = await inTransaction(server.pool, async (sql) => {
+    await sql.query("SELECT FROM companies WHERE id = $1 FOR UPDATE", [job.company.id]);
+    const started = requests.map((request) => request());
+    let waiting = 0;
+    while (waiting < requests.length) waiting = await countWaitingForLocks();
+    return started;
+  });
+  return Promise.all(replies);
 }
 
 describe("an invitation", () => {
@@ -87,14 +106,13 @@ describe("the last admin", () => {
 
   test("remains when two admins demote each other at once", async () => {
     await changeUser(job.admin, job.office, { role: "admin" });
-    const demotion = { displayName: "Demoted", role: "crew", active: true };
 
-    const outcomes = await Promise.allSettled([
-      userService.changeUser(server, job.admin, job.office.id, demotion),
-      userService.changeUser(server, job.office, job.admin.id, demotion),
-    ]);
+    const replies = await overlapping(
+      () => changeUser(job.admin, job.office, { role: "crew" }),
+      () => changeUser(job.office, job.admin, { role: "crew" }),
+    );
 
-    expect(outcomes.flatMap(({ reason }) => reason?.message ?? [])).toEqual(["lastAdmin"]);
+    expect(replies.flatMap(({ body }) => body.code ?? [])).toEqual(["lastAdmin"]);
   });
 });
 
