@@ -2,11 +2,15 @@ import { addEquation } from "@tackline/rules";
 import { screen } from "@testing-library/react-native";
 import { writeFileSync } from "node:fs";
 import path from "node:path";
+import { TextDecoder } from "node:util";
 import { saveAlignment, selectAlignment } from "../../mobile/store/alignmentSlice";
 import { selectAim } from "../../mobile/store/mapSlice";
 import { find, fire, newJob, openProject, stationedJob, tap, type } from "../support/app";
 import { signedInPhone } from "../support/phone";
 import { AT_13_50, STRAIGHT_LINE } from "../support/records";
+
+// Seeing Node's Buffer, @exodus/bytes expects Node's decoder, which the preset has replaced.
+globalThis.TextDecoder = TextDecoder;
 
 const ON_THE_JOB = { gps: { lat: 40, lon: -96.7, accuracyMetres: 3 } };
 
