@@ -21,8 +21,8 @@ const SQL = {
   markRead: "UPDATE alerts SET is_read = 1, receipt = coalesce(receipt, 'due') WHERE id = ?",
   markAllRead:
     "UPDATE alerts SET is_read = 1, receipt = coalesce(receipt, 'due') WHERE is_read = 0 AND is_routine = ?",
-  takeUnannounced:
-    "UPDATE alerts SET announced = 1 WHERE announced = 0 AND created_at > ? RETURNING record",
+  unannounced: "SELECT record FROM alerts WHERE announced = 0 AND created_at > ? ORDER BY created_at",
+  markAnnounced: "UPDATE alerts SET announced = 1 WHERE id IN (SELECT value FROM json_each(?))",
   markShown: "UPDATE alerts SET receipt = coalesce(receipt, 'due') WHERE id = ?",
   receiptsDue: `SELECT id FROM alerts WHERE receipt = 'due' AND kind = 'qc_fail' LIMIT ${RECEIPTS_AT_ONCE}`,
   receiptsSent: "UPDATE alerts SET receipt = 'sent' WHERE id IN (SELECT value FROM json_each(?))",
@@ -59,9 +59,13 @@ export async function markAlertsRead(sql: Sql, isRoutine: boolean): Promise<void
   await sql.run(SQL.markAllRead, [Number(isRoutine)]);
 }
 
-/** Each alert is returned once. */
-export function takeUnannouncedAlerts(sql: Sql, since: string): Promise<Alert[]> {
-  return queryRecords(sql, SQL.takeUnannounced, [since]);
+/** Oldest first. */
+export function listUnannouncedAlerts(sql: Sql, since: string): Promise<Alert[]> {
+  return queryRecords(sql, SQL.unannounced, [since]);
+}
+
+export async function markAlertsAnnounced(sql: Sql, ids: string[]): Promise<void> {
+  await sql.run(SQL.markAnnounced, [JSON.stringify(ids)]);
 }
 
 export async function markAlertShown(sql: Sql, id: string): Promise<void> {

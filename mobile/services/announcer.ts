@@ -5,13 +5,14 @@ import {
   listReceiptsDue,
   markAlertShown,
   markReceiptsSent,
-  takeUnannouncedAlerts,
+  listUnannouncedAlerts,
+  markAlertsAnnounced,
 } from "./alertService";
 import { listPeople, listProjects } from "./directoryService";
 import { t } from "./i18n";
 import { alertLabel } from "./labels/alertLabels";
 import { labelsOf } from "./labels/recordLabels";
-import { takeUnannouncedMessages, threadOf, type Thread } from "./messageService";
+import { listUnannouncedMessages, markMessagesAnnounced, threadOf, type Thread } from "./messageService";
 import { createRetryLoop, type RetryLoop } from "./retryLoop";
 import type { SyncContext } from "./syncWorker";
 
@@ -31,10 +32,20 @@ export function linkTo({ id, kind, projectId, refId }: Alert): Link {
   return { type: "alert", id, kind, projectId, refId };
 }
 
-/** The last of each group. */
-function latestBy<T extends Alert | Message>(records: T[], groupOf: (record: T) => string): T[] {
-  const inOrder = [...records].sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
-  return [...new Map(inOrder.map((record) => [groupOf(record), record])).values()];
+/** The records that share one notification, which describes the last of them. */
+interface Group<T> {
+  last: T;
+  ids: string[];
+}
+
+function groupsOf<T extends Alert | Message>(records: T[], keyOf: (record: T) => string): Group<T>[] {
+  const groups = new Map<string, Group<T>>();
+  for (const record of records) {
+    const ids = groups.get(keyOf(record))?.ids ?? [];
+    ids.push(record.id);
+    groups.set(keyOf(record), { last: record, ids });
+  }
+  return [...groups.values()];
 }
 
 function idOfThread({ projectId, otherId }: Thread): string {
@@ -95,17 +106,27 @@ export function createAnnouncer(
     });
   }
 
-  async function announceNews(): Promise<void> {
-    const since = new Date(clock.now() - NEWS_FOR_MS).toISOString();
-    const alerts = await takeUnannouncedAlerts(database, since);
-    for (const alert of latestBy(alerts, idOfAlert)) await announceAlert(alert, since);
+  /** A mention has its own, louder notification. */
+  function needsNoNotification({ createdBy, mentionIds }: Message): boolean {
+    return createdBy === userId || mentionIds.includes(userId);
+  }
 
-    // A mention has had its own, louder notification.
-    const messages = (await takeUnannouncedMessages(database, since)).filter(
-      ({ createdBy, mentionIds }) => createdBy !== userId && !mentionIds.includes(userId),
-    );
-    for (const message of latestBy(messages, (each) => idOfThread(threadOf(each, userId))))
-      await announceMessage(message);
+  function groupOfMessage(message: Message): string {
+    return needsNoNotification(message) ? "none" : idOfThread(threadOf(message, userId));
+  }
+
+  /** Each is marked after it is shown, so that a failure in between repeats it and loses nothing. */
+  async function announceNews(): Promise<void> {
+    const since = new Date(api.serverNow() - NEWS_FOR_MS).toISOString();
+    for (const { last, ids } of groupsOf(await listUnannouncedAlerts(database, since), idOfAlert)) {
+      await announceAlert(last, since);
+      await markAlertsAnnounced(database, ids);
+    }
+    const messages = await listUnannouncedMessages(database, since);
+    for (const { last, ids } of groupsOf(messages, groupOfMessage)) {
+      if (!needsNoNotification(last)) await announceMessage(last);
+      await markMessagesAnnounced(database, ids);
+    }
     void receipts.run();
   }
 

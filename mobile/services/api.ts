@@ -1,57 +1,37 @@
-import { RefusalError, refusalStatus, type Refusal } from "@tackline/rules";
+import { RefusalError, refusalStatus, type MediaFile, type Refusal } from "@tackline/rules";
 import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
 import { gzipSync, strToU8 } from "fflate";
-import type { Clock, Device } from "../types/device";
+import type { Device } from "../types/device";
 import type { DownloadOptions } from "../types/media";
 import type { Transfer } from "./events";
+import { NoSignalError, TimeoutError, withPatience } from "./patience";
 
-/** Nothing answered, or something other than our server did. */
-export class NoSignalError extends Error {}
-
-export class TimeoutError extends NoSignalError {}
+export { NoSignalError, TimeoutError };
 
 /** Calls reject with a RefusalError or a NoSignalError. */
 export interface Api {
   get<T>(path: string, params?: object): Promise<T>;
   send<T>(method: "POST" | "PUT" | "DELETE", path: string, body?: object): Promise<T>;
-  has(path: string): Promise<boolean>;
-  upload(form: FormData, onProgress: (progress: Transfer) => void): Promise<void>;
+  has(file: MediaFile): Promise<boolean>;
+  upload(path: string, form: FormData, onProgress: (progress: Transfer) => void): Promise<void>;
   /** `save` writes the file straight to disk, which axios cannot. */
   download(
     path: string,
     save: (url: string, options: DownloadOptions) => Promise<void>,
     onProgress: (progress: Transfer) => void,
   ): Promise<void>;
+  /** The phone's clock, put right by the date of the server's last reply. */
+  serverNow(): number;
 }
 
 export interface Credentials {
   token: string;
-  onRefused(): void;
+  onRefused?(): void;
+  /** Breaks off every call, now and later. */
+  signal?: AbortSignal;
 }
 
-const PATIENCE_MS = 15_000;
 const COMPRESS_ABOVE_CHARACTERS = 1000;
-
-/** Gives up after 15 s without progress, so that a slow transfer that keeps moving can finish. */
-async function withPatience<T>(
-  clock: Clock,
-  transfer: (signal: AbortSignal, onProgress: () => void) => Promise<T>,
-): Promise<T> {
-  const controller = new AbortController();
-  let stopTimer = clock.after(PATIENCE_MS, () => controller.abort());
-  let isOver = false;
-  try {
-    return await transfer(controller.signal, () => {
-      stopTimer();
-      if (!isOver) stopTimer = clock.after(PATIENCE_MS, () => controller.abort());
-    });
-  } catch (cause) {
-    throw controller.signal.aborted ? new TimeoutError() : new NoSignalError("No reply", { cause });
-  } finally {
-    isOver = true;
-    stopTimer();
-  }
-}
 
 function encodeBody(body: object): AxiosRequestConfig {
   const json = JSON.stringify(body);
@@ -84,9 +64,10 @@ export function createApi({ network, clock }: Device, credentials?: Credentials)
     headers,
     validateStatus: null,
   });
+  let clockBehindMs = 0;
 
   function tryOnce(config: AxiosRequestConfig): Promise<AxiosResponse> {
-    return withPatience(clock, (signal, onProgress) =>
+    return withPatience(clock, credentials?.signal, (signal, onProgress) =>
       client.request({
         ...config,
         signal,
@@ -104,16 +85,25 @@ export function createApi({ network, clock }: Device, credentials?: Credentials)
       if (error instanceof TimeoutError) return tryOnce(config);
       throw error;
     });
-    if (response.status === refusalStatus.signedOut) credentials?.onRefused();
+    if (response.status === refusalStatus.signedOut) credentials?.onRefused?.();
+    const repliedAt = Date.parse(response.headers.date);
+    if (repliedAt) clockBehindMs = repliedAt - clock.now();
     return bodyOf(response);
+  }
+
+  /** A Wi-Fi portal answers 200 to anything, but not with the file's type. */
+  async function has({ path, mime }: MediaFile): Promise<boolean> {
+    const response = await tryOnce({ method: "HEAD", url: `/media/${path}` });
+    return response.status === 200 && response.headers["content-type"] === mime;
   }
 
   return {
     get: (url, params) => call({ url, params }),
     send: (method, url, body = {}) => call({ method, url, ...encodeBody(body) }),
-    has: async (url) => (await tryOnce({ method: "HEAD", url })).status === 200,
-    upload: (data, onProgress) =>
-      call({
+    has,
+    serverNow: () => clock.now() + clockBehindMs,
+    async upload(path, data, onProgress) {
+      const { remotePath } = await call<{ remotePath?: string }>({
         method: "POST",
         url: "/media",
         data,
@@ -121,9 +111,11 @@ export function createApi({ network, clock }: Device, credentials?: Credentials)
         headers: { "content-type": "multipart/form-data" },
         onUploadProgress: ({ loaded, total = 0 }) =>
           onProgress({ doneBytes: loaded, totalBytes: total }),
-      }),
+      });
+      if (remotePath !== path) throw new NoSignalError("Not a reply to an upload");
+    },
     download: (path, save, onProgress) =>
-      withPatience(clock, (signal, keepWaiting) =>
+      withPatience(clock, credentials?.signal, (signal, keepWaiting) =>
         save(network.serverUrl + path, {
           headers,
           signal,

@@ -1,6 +1,7 @@
 import {
   filesOf,
   kinds,
+  referencesOf,
   type Entity,
   type Envelope,
   type Records,
@@ -16,6 +17,7 @@ import {
   listItemsOfRecord,
   removeItemsOfRecord,
   toPushItem,
+  type OutboxItem,
 } from "./outboxService";
 import { getRecord, putRecords } from "./recordService";
 import type { Session } from "./session";
@@ -33,6 +35,12 @@ export async function dropUnsentVersions(sql: Sql, recordId: string): Promise<vo
   await removeItemsOfRecord(sql, recordId);
 }
 
+function isCorrectedBy({ entity, payload, lastError }: OutboxItem, edited: Envelope): boolean {
+  if (lastError?.code !== "missingRecord") return lastError?.code === "invalid";
+  const stillNeeded = referencesOf(entity, edited).map(({ id }) => id);
+  return referencesOf(entity, payload).some(({ id }) => !stillNeeded.includes(id));
+}
+
 async function writeRecord(
   { userId, clock }: Session,
   sql: Sql,
@@ -42,22 +50,21 @@ async function writeRecord(
   const stored = await getRecord(sql, entity, entries.id);
   const [firstUnsent] = stored ? await listItemsOfRecord(sql, entries.id) : [];
   const serverRecord = firstUnsent ? await getServerRecord(sql, entries.id) : stored;
-  // A version with a value that the server refuses can never go, so its correction takes its place.
-  const corrected = firstUnsent?.lastError?.code === "invalid" ? firstUnsent.payload : null;
 
   const now = new Date(clock.now()).toISOString();
-  const record = kinds[entity].schema.parse({
+  const edited = kinds[entity].schema.parse({
     deleted: false,
     ...entries,
     revision: newId(),
-    baseRevision: corrected
-      ? corrected.baseRevision
-      : (entries.revision ?? stored?.revision ?? null),
+    baseRevision: entries.revision ?? stored?.revision ?? null,
     createdBy: stored?.createdBy ?? userId,
     createdAt: stored?.createdAt ?? now,
     updatedBy: userId,
     updatedAt: now,
   });
+  // A version that the server will never take holds up the rest, so its correction takes its place.
+  const corrected = firstUnsent && isCorrectedBy(firstUnsent, edited) ? firstUnsent.payload : null;
+  const record = corrected ? { ...edited, baseRevision: corrected.baseRevision } : edited;
 
   await putRecords(sql, entity, [record]);
   if (corrected) await dropUnsentVersions(sql, record.id);

@@ -1,5 +1,6 @@
 import type { SignedIn } from "@tackline/rules";
 import type { Device } from "../types/device";
+import { createApi } from "./api";
 import { DatabaseClosedError } from "./database";
 import { putPeople } from "./directoryService";
 import { createEmitter } from "./emitter";
@@ -8,6 +9,7 @@ import { restoreLanguage } from "./language";
 import { removePasscode } from "./passcodeService";
 import { createQueue } from "./queue";
 import { openSession, type Account, type Session } from "./session";
+import { sealWhatWasLeftOpen } from "./userStorage";
 
 /** One for the whole app: the screens and the background task share it. */
 export interface Services {
@@ -34,7 +36,8 @@ export function createServices(device: Device): Services {
   async function resume(): Promise<Session | null> {
     if (current) return current;
     const account = await device.keychain.get(ACCOUNT_ITEM);
-    current = account ? await openSession(device, events, JSON.parse(account)) : null;
+    if (account) current = await openSession(device, events, JSON.parse(account));
+    else await sealWhatWasLeftOpen(device);
     return current;
   }
 
@@ -47,15 +50,22 @@ export function createServices(device: Device): Services {
     return current;
   }
 
+  function giveUpToken({ token }: Account): void {
+    // Without signal the server keeps a token that no phone has any more.
+    createApi(device, { token })
+      .send("POST", "/auth/logout")
+      .catch(() => undefined);
+  }
+
   async function end(): Promise<void> {
     const ending = current;
+    const account = await device.keychain.get(ACCOUNT_ITEM);
     await device.keychain.remove(ACCOUNT_ITEM);
     await removePasscode(device.keychain);
     current = null;
-    // Without signal the server keeps a token that no phone has any more.
-    ending?.api.send("POST", "/auth/logout").catch(() => undefined);
-    await ending?.close();
-    await device.notifier.clear();
+    if (account) giveUpToken(JSON.parse(account));
+    await Promise.all([ending?.close(), device.notifier.clear()]);
+    await sealWhatWasLeftOpen(device);
   }
 
   async function syncInBackground(): Promise<boolean> {

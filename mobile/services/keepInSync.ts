@@ -34,7 +34,7 @@ export function keepInSync(session: Session, device: Device, token: string): Sto
   }
 
   function handleChange(topics: Topic[]): void {
-    if (topics.includes("outbox") && !media.uploads.isBackingOff()) void media.uploads.run();
+    if (topics.includes("outbox")) media.sendWhatIsNew().catch(media.uploads.run);
     if (topics.includes("document")) void media.keeper.run();
     if (topics.includes("alert") || topics.includes("message")) void announcer.news.run();
   }

@@ -1,4 +1,6 @@
-import type { Files } from "../types/media";
+import { SNIFF_BYTES, sniffMime } from "@tackline/rules";
+import type { Device } from "../types/device";
+import type { DownloadOptions, Files } from "../types/media";
 
 /** One user's photos, recordings and documents, by media path. */
 export interface MediaFolder extends Omit<Files, "list" | "move" | "formWith"> {
@@ -6,7 +8,7 @@ export interface MediaFolder extends Omit<Files, "list" | "move" | "formWith"> {
   formWith(path: string, mime: string): Promise<FormData>;
 }
 
-export function mediaFolderOf(files: Files, vaultName: string): MediaFolder {
+export function mediaFolderOf({ files, filePicker }: Device, vaultName: string): MediaFolder {
   const folder = `media/${vaultName}`;
   const inFolder = (path: string): string => `${folder}/${path}`;
 
@@ -24,6 +26,15 @@ export function mediaFolderOf(files: Files, vaultName: string): MediaFolder {
     }
   }
 
+  /** A Wi-Fi portal's page must not be kept as the file, which would then never be fetched again. */
+  async function downloadMedia(url: string, to: string, options: DownloadOptions): Promise<void> {
+    await files.download(url, to, options);
+    const uri = await files.find(to);
+    const mime = uri && sniffMime(await filePicker.readStart(uri, SNIFF_BYTES));
+    if (!mime) throw new Error("What was downloaded is not a media file");
+    if (options.signal.aborted) throw new Error("The download is no longer wanted");
+  }
+
   return {
     list: () => files.list(folder),
     find: (path) => files.find(inFolder(path)),
@@ -33,6 +44,6 @@ export function mediaFolderOf(files: Files, vaultName: string): MediaFolder {
     formWith: (path, mime) => files.formWith(inFolder(path), path, mime),
     write: (path, bytes) => createWhole(path, (partPath) => files.write(partPath, bytes)),
     download: (url, path, options) =>
-      createWhole(path, (partPath) => files.download(url, partPath, options)),
+      createWhole(path, (partPath) => downloadMedia(url, partPath, options)),
   };
 }

@@ -1,4 +1,4 @@
-import { documentPath, RefusalError, refusalStatus, type Refusal } from "@tackline/rules";
+import { documentPath, RefusalError, refusalStatus, type Refusal, type RefusalCode } from "@tackline/rules";
 import { listKeptDocuments } from "./documentService";
 import type { Transfer } from "./events";
 import { createQueue } from "./queue";
@@ -9,19 +9,22 @@ import { countUploadAttempt, getNextUpload, removeUpload, type Upload } from "./
 /** Moves files, apart from the sync worker, so that a slow one never holds up a reading. */
 export interface MediaService {
   uploads: RetryLoop;
+  /** Runs `uploads`, unless all that waits has just failed and is due for its retry later. */
+  sendWhatIsNew(): Promise<void>;
   /** Fetches the documents that are marked to be kept offline. */
   keeper: RetryLoop;
   /** The file's address on this phone, after downloading it if need be. */
   fetch(path: string): Promise<string | null>;
 }
 
-const PASSING_TROUBLES: number[] = [refusalStatus.signedOut, refusalStatus.tooManyTries];
+// A restored server lacks a file's record only until the phone has sent that again.
+const PASSING_TROUBLES: RefusalCode[] = ["signedOut", "tooManyTries", "missingRecord"];
 
 /** A refusal of the file itself. Anything else is worth another try. */
 function refusalOfFile(error: unknown): Refusal | null {
   if (!(error instanceof RefusalError)) return null;
-  const status = refusalStatus[error.refusal.code];
-  return status < 500 && !PASSING_TROUBLES.includes(status) ? error.refusal : null;
+  const { code } = error.refusal;
+  return refusalStatus[code] < 500 && !PASSING_TROUBLES.includes(code) ? error.refusal : null;
 }
 
 export function createMediaService({
@@ -31,6 +34,7 @@ export function createMediaService({
   clock,
   events,
 }: SyncContext): MediaService {
+  const uploads = createRetryLoop(clock, { work: uploadAll });
   const downloads = new Map<string, Promise<void>>();
   // A grid asks for dozens of thumbnails at once. In turn, they leave room on a weak link.
   const inTurn = createQueue();
@@ -49,9 +53,9 @@ export function createMediaService({
   }
 
   async function send({ path, mime, resent }: Upload): Promise<void> {
-    if (resent && (await api.has(`/media/${path}`))) return;
+    if (resent && (await api.has({ path, mime }))) return;
     const form = await folder.formWith(path, mime);
-    await reported(path, (onProgress) => api.upload(form, onProgress));
+    await reported(path, (onProgress) => api.upload(path, form, onProgress));
   }
 
   async function uploadAll(): Promise<void> {
@@ -70,6 +74,11 @@ export function createMediaService({
       }
       events.emit({ type: "changed", topics: ["outbox"] });
     }
+  }
+
+  async function sendWhatIsNew(): Promise<void> {
+    const next = await getNextUpload(database);
+    if (next && (next.attempts === 0 || !uploads.isBackingOff())) await uploads.run();
   }
 
   function download(path: string): Promise<void> {
@@ -108,7 +117,8 @@ export function createMediaService({
   }
 
   return {
-    uploads: createRetryLoop(clock, { work: uploadAll }),
+    uploads,
+    sendWhatIsNew,
     keeper: createRetryLoop(clock, { work: fetchKeptDocuments }),
     fetch,
   };

@@ -34,8 +34,8 @@ const SQL = {
   markRead: `
     INSERT INTO read_marks (project_id, thread, seq) VALUES (?, ?, ?)
     ON CONFLICT DO UPDATE SET seq = excluded.seq WHERE seq < excluded.seq`,
-  takeUnannounced:
-    "UPDATE messages SET announced = 1 WHERE announced = 0 AND created_at > ? RETURNING record",
+  unannounced: "SELECT record FROM messages WHERE announced = 0 AND created_at > ? ORDER BY position",
+  markAnnounced: "UPDATE messages SET announced = 1 WHERE id IN (SELECT value FROM json_each(?))",
   forgetMarks: "DELETE FROM read_marks",
   forgetOrder: "UPDATE messages SET record = json_set(record, '$.seq', 0) WHERE record ->> 'seq'",
 };
@@ -95,7 +95,11 @@ export async function forgetMessageOrder(sql: Sql): Promise<void> {
   await sql.run(SQL.forgetOrder);
 }
 
-/** Each message is returned once. */
-export function takeUnannouncedMessages(sql: Sql, since: string): Promise<Message[]> {
-  return queryRecords(sql, SQL.takeUnannounced, [since]);
+/** In the server's order. */
+export function listUnannouncedMessages(sql: Sql, since: string): Promise<Message[]> {
+  return queryRecords(sql, SQL.unannounced, [since]);
+}
+
+export async function markMessagesAnnounced(sql: Sql, ids: string[]): Promise<void> {
+  await sql.run(SQL.markAnnounced, [JSON.stringify(ids)]);
 }

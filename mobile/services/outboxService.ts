@@ -38,6 +38,10 @@ const SQL = {
     "UPDATE outbox SET last_error = NULL WHERE last_error ->> 'code' = coalesce(?, last_error ->> 'code')",
   serverRecord:
     "SELECT server_record FROM outbox WHERE entity_id = ? AND server_record IS NOT NULL LIMIT 1",
+  noteCreated: `
+    UPDATE outbox SET server_record = sent.payload FROM outbox AS sent
+    WHERE sent.id IN ${LISTED} AND sent.op = 'create' AND outbox.entity_id = sent.entity_id
+      AND outbox.id <> sent.id AND outbox.server_record IS NULL`,
   setServerRecord: "UPDATE outbox SET server_record = ? WHERE entity = ? AND entity_id = ?",
 };
 
@@ -93,7 +97,9 @@ export async function prependResentItems(sql: Sql, items: PushItem[]): Promise<v
   await sql.run(SQL.prepend, [items.length, JSON.stringify(items)]);
 }
 
+/** For items that the server has. Discarding a later edit then no longer discards their record. */
 export async function removeItems(sql: Sql, ids: string[]): Promise<void> {
+  await sql.run(SQL.noteCreated, [JSON.stringify(ids)]);
   await sql.run(SQL.remove, [JSON.stringify(ids)]);
 }
 

@@ -1,16 +1,13 @@
 import type { Device, Stop } from "../types/device";
 import { createAnnouncer, type Announcer } from "./announcer";
 import { createApi } from "./api";
-import { prepareDatabase } from "./database";
-import { removeUnkeptDocuments } from "./downloadCleanup";
 import type { Events } from "./events";
 import { keepInSync } from "./keepInSync";
-import { mediaFolderOf } from "./mediaFolder";
 import { createMediaService, type MediaService } from "./mediaService";
-import { sealFolder, unsealFolder } from "./sealService";
 import { createSocketClient } from "./socketClient";
 import { createSyncWorker, type SyncContext, type SyncWorker } from "./syncWorker";
-import { databaseNameOf, openVault, type Vault } from "./vaultService";
+import { closeStorage, openStorage } from "./userStorage";
+import type { Vault } from "./vaultService";
 
 export interface Account {
   userId: string;
@@ -34,22 +31,17 @@ export async function openSession(
   events: Events,
   { userId, token }: Account,
 ): Promise<Session> {
-  const vault = await openVault(device, userId);
-  const folder = mediaFolderOf(device.files, vault.name);
-  await unsealFolder(folder, device.cipher, vault.key);
-  const database = await prepareDatabase(
-    await device.databases.open(databaseNameOf(vault.name), vault.key),
-  );
-  await removeUnkeptDocuments(database, folder);
+  const storage = await openStorage(device, userId);
+  const { vault, database, folder } = storage;
+  const closing = new AbortController();
   let stopSyncing: Stop | undefined;
-  let isClosed = false;
 
   function onRefused(): void {
     // A late reply must not sign out whoever has signed in since.
-    if (!isClosed) events.emit({ type: "tokenRefused" });
+    if (!closing.signal.aborted) events.emit({ type: "tokenRefused" });
   }
 
-  const api = createApi(device, { token, onRefused });
+  const api = createApi(device, { token, onRefused, signal: closing.signal });
   const socket = createSocketClient(device, onRefused);
   const context: SyncContext = {
     userId,
@@ -72,12 +64,12 @@ export async function openSession(
     },
     async close() {
       const { worker, media, announcer } = session;
-      isClosed = true;
+      closing.abort();
       stopSyncing?.();
       [socket, worker, media.uploads, media.keeper, announcer.news, announcer.receipts].forEach(
         (running) => running.stop(),
       );
-      await sealFolder(database, folder, device.cipher, vault.key).finally(database.close);
+      await closeStorage(device, storage, api.serverNow());
     },
   };
   return session;

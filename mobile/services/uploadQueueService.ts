@@ -7,11 +7,12 @@ export interface Upload extends MediaFile {
   recordId: string;
   /** Queued again after a restore. The server may well have it. */
   resent: boolean;
+  attempts: number;
   lastError: Refusal | null;
 }
 
 const UPLOADS =
-  "SELECT path, mime, entity, record_id AS recordId, resent, last_error AS lastError FROM uploads";
+  "SELECT path, mime, entity, record_id AS recordId, resent, attempts, last_error AS lastError FROM uploads";
 
 const SQL = {
   add: "INSERT OR IGNORE INTO uploads (path, mime, entity, record_id, project_id, resent) VALUES (?, ?, ?, ?, ?, ?)",

@@ -73,12 +73,14 @@ function enter(session: Session): Thunk {
       loadUnreadAlerts,
     ];
     await Promise.all(loads.map((load) => dispatch(load())));
-    // iOS keeps the token through a reinstall, but not the database that knows its user.
-    if (!selectPerson(getState(), session.userId)) return dispatch(signOut(null));
-
-    dispatch(signedIn(session.userId));
-    session.stayInSync();
-    void dispatch(tellServerTheLanguage());
+    if (selectPerson(getState(), session.userId)) {
+      dispatch(signedIn(session.userId));
+      session.stayInSync();
+      void dispatch(tellServerTheLanguage());
+    } else {
+      // The token has outlived the database that knew its user, as through a reinstall on iOS.
+      await dispatch(signOut(null));
+    }
     if (session.vault.replacesUnreadable)
       dispatch(toastShown({ text: t("error.lostKey"), tone: "error" }));
   };
