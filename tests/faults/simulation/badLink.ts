@@ -36,7 +36,9 @@ export function badLink(phone, pageSize) {
   };
 
   phone.faults.onRequest = (request, forward) => {
-    const paging = request.url === "/sync/pull" && { params: { ...request.params, limit: pageSize } };
+    const paging = request.url === "/sync/pull" && {
+      params: { ...request.params, limit: pageSize },
+    };
     const handle = handlers[fates.shift() ?? "deliver"];
     return handle(request, (changes) => forward({ ...paging, ...changes }));
   };

@@ -52,7 +52,9 @@ async function expectAgreement({ phone, user }, job, server) {
 async function expectConflictsShown({ phone, user }, losers) {
   const shown = await listConflicts(phone.database, user.id);
   const lostByUser = losers.filter(({ updatedBy }) => updatedBy === user.id);
-  expect(new Set(shown.map(({ mine }) => mine.id))).toEqual(new Set(lostByUser.map(({ id }) => id)));
+  expect(new Set(shown.map(({ mine }) => mine.id))).toEqual(
+    new Set(lostByUser.map(({ id }) => id)),
+  );
 }
 
 /** What must hold once the network has healed. Resolves to the number of edits that lost. */

@@ -1,6 +1,6 @@
-import { createJob } from "../../support/company";
 import { startApp } from "../../../mobile/store/sessionSlice";
 import { startSession } from "../../../server/services/sessionService";
+import { createJob } from "../../support/company";
 import { Phone } from "../../support/phone";
 import { killAfter, unlessKilled } from "../support/kills";
 import { syncEnded } from "../support/network";
