@@ -12,6 +12,19 @@ import { SAMPLE_PASSWORD, sampleCompany, samplePeople } from "./people";
 import { addRoadAndPins } from "./pins";
 import { addQualityControl } from "./quality";
 
+/** The job was pushed just now, but it is meant to have happened over the last few nights. */
+async function backdateAlerts({ pool }: Context): Promise<void> {
+  await pool.query(`
+    DELETE FROM alert_emails;
+    UPDATE alerts SET created_at = subjects.created_at, updated_at = subjects.created_at
+    FROM (
+      SELECT id, created_at FROM pins
+      UNION SELECT id, created_at FROM documents
+      UNION SELECT id, created_at FROM messages
+    ) AS subjects
+    WHERE subjects.id = ref_id`);
+}
+
 async function seed(context: Context): Promise<void> {
   const { pool } = context;
   const { id: companyId } = await insertCompany(pool, sampleCompany);
@@ -53,6 +66,7 @@ async function seed(context: Context): Promise<void> {
   await addQualityControl(job);
   await addFieldNotes(job);
   await addConversation(job);
+  await backdateAlerts(context);
 }
 
 export async function seedOnce(databaseUrl: string, context: Omit<Context, "pool">): Promise<void> {

@@ -1,7 +1,9 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { isStaleFix, isWeakFix, type GpsFix, type LatLon } from "@tackline/rules";
 import type { Thunk } from ".";
-import { getNewestPin, listPinCells, type Grid, type PinCell } from "../services/pinService";
+import { clusterCells, gridOver } from "../services/map/clusters";
+import type { Viewport } from "../services/map/region";
+import { getNewestPin, listPinCells, type PinCell } from "../services/pinService";
 import type { BaseMap, Region } from "../types/map";
 import type { Place } from "../types/navigation";
 
@@ -15,7 +17,7 @@ interface MapState {
   isFollowing: boolean;
   /** By project id: where its newest pin is. */
   latestWork: Record<string, LatLon | null>;
-  cells: PinCell[];
+  clusters: PinCell[];
 }
 
 const PIXELS_ACROSS = 400;
@@ -27,7 +29,7 @@ const initialState: MapState = {
   fix: null,
   isFollowing: false,
   latestWork: {},
-  cells: [],
+  clusters: [],
 };
 
 export const mapSlice = createSlice({
@@ -70,8 +72,8 @@ export const mapSlice = createSlice({
     ) {
       state.latestWork[payload.projectId] = payload.point;
     },
-    cellsLoaded(state, { payload }: PayloadAction<PinCell[]>) {
-      state.cells = payload;
+    clustersLoaded(state, { payload }: PayloadAction<PinCell[]>) {
+      state.clusters = payload;
     },
   },
   selectors: {
@@ -82,11 +84,11 @@ export const mapSlice = createSlice({
     /** The point that the readout describes, and that a new pin would take. */
     selectAim: (state): LatLon | null => (state.isFollowing && state.fix) || state.crosshair,
     selectLatestWork: (state, projectId: string) => state.latestWork[projectId],
-    selectPinCells: (state) => state.cells,
+    selectClusters: (state) => state.clusters,
   },
 });
 
-const { latestWorkLoaded, cellsLoaded } = mapSlice.actions;
+const { latestWorkLoaded, clustersLoaded } = mapSlice.actions;
 export const {
   mapClosed,
   mapSettled,
@@ -103,7 +105,7 @@ export const {
   selectIsFollowing,
   selectAim,
   selectLatestWork,
-  selectPinCells,
+  selectClusters,
 } = mapSlice.selectors;
 
 export function loadLatestWork(projectId: string): Thunk {
@@ -114,9 +116,16 @@ export function loadLatestWork(projectId: string): Thunk {
   };
 }
 
-export function loadPinCells({ projectId, grid }: { projectId: string; grid: Grid }): Thunk {
+export function loadClusters({
+  projectId,
+  viewport,
+}: {
+  projectId: string;
+  viewport: Viewport;
+}): Thunk {
   return async (dispatch, _getState, { session }) => {
-    dispatch(cellsLoaded(await listPinCells(session().database, projectId, grid)));
+    const cells = await listPinCells(session().database, projectId, gridOver(viewport));
+    dispatch(clustersLoaded(clusterCells(cells, viewport)));
   };
 }
 

@@ -42,6 +42,6 @@ test("a screen full of pins gives few enough markers, and loses none of the pins
 
   const clusters = clusterCells(cells, viewport);
 
-  expect(clusters.length).toBeLessThan(120);
+  expect(clusters.length).toBeLessThanOrEqual(100);
   expect(clusters.reduce((sum, { count }) => sum + count, 0)).toBe(2500);
 });

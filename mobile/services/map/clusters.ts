@@ -4,7 +4,7 @@ import type { Grid, PinCell } from "../pinService";
 import { drawnBounds, type Viewport } from "./region";
 
 // With the station labels and the user's own dot, a map then has at most 150 markers.
-const MOST_CLUSTERS = 119;
+const MOST_CLUSTERS = 100;
 
 // In points on the screen.
 const TILE_SIZE = 256;
