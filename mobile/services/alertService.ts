@@ -21,7 +21,8 @@ const SQL = {
   markRead: "UPDATE alerts SET is_read = 1, receipt = coalesce(receipt, 'due') WHERE id = ?",
   markAllRead:
     "UPDATE alerts SET is_read = 1, receipt = coalesce(receipt, 'due') WHERE is_read = 0 AND is_routine = ?",
-  unannounced: "SELECT record FROM alerts WHERE announced = 0 AND created_at > ? ORDER BY created_at",
+  unannounced:
+    "SELECT record FROM alerts WHERE announced = 0 AND created_at > ? ORDER BY created_at",
   markAnnounced: "UPDATE alerts SET announced = 1 WHERE id IN (SELECT value FROM json_each(?))",
   markShown: "UPDATE alerts SET receipt = coalesce(receipt, 'due') WHERE id = ?",
   receiptsDue: `SELECT id FROM alerts WHERE receipt = 'due' AND kind = 'qc_fail' LIMIT ${RECEIPTS_AT_ONCE}`,

@@ -3,16 +3,21 @@ import type { Link, Notification, Notifier } from "../types/notifications";
 import {
   countUnreadPins,
   listReceiptsDue,
-  markAlertShown,
-  markReceiptsSent,
   listUnannouncedAlerts,
   markAlertsAnnounced,
+  markAlertShown,
+  markReceiptsSent,
 } from "./alertService";
 import { listPeople, listProjects } from "./directoryService";
 import { t } from "./i18n";
 import { alertLabel } from "./labels/alertLabels";
 import { labelsOf } from "./labels/recordLabels";
-import { listUnannouncedMessages, markMessagesAnnounced, threadOf, type Thread } from "./messageService";
+import {
+  listUnannouncedMessages,
+  markMessagesAnnounced,
+  threadOf,
+  type Thread,
+} from "./messageService";
 import { createRetryLoop, type RetryLoop } from "./retryLoop";
 import type { SyncContext } from "./syncWorker";
 
@@ -38,7 +43,10 @@ interface Group<T> {
   ids: string[];
 }
 
-function groupsOf<T extends Alert | Message>(records: T[], keyOf: (record: T) => string): Group<T>[] {
+function groupsOf<T extends Alert | Message>(
+  records: T[],
+  keyOf: (record: T) => string,
+): Group<T>[] {
   const groups = new Map<string, Group<T>>();
   for (const record of records) {
     const ids = groups.get(keyOf(record))?.ids ?? [];

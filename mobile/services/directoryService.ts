@@ -17,6 +17,7 @@ const SQL = {
   putProjects:
     "INSERT OR REPLACE INTO projects (id, record) SELECT value ->> 'id', value FROM json_each(?)",
   markRemoved: "UPDATE projects SET removed = 1 WHERE id = ? AND NOT removed",
+  isRemoved: "SELECT 1 FROM projects WHERE id = ? AND removed",
   people: "SELECT record FROM people ORDER BY record ->> 'displayName'",
   projects: `
     SELECT record, removed FROM projects WHERE NOT removed OR id IN (SELECT project_id FROM unsent)
@@ -25,6 +26,18 @@ const SQL = {
 
 export async function putPeople(sql: Sql, people: User[]): Promise<void> {
   await sql.run(SQL.putPeople, [JSON.stringify(people)]);
+}
+
+/** Of a project that the user has lost, only unsent work stays. */
+export async function clearIfRemoved(
+  sql: Sql,
+  folder: MediaFolder,
+  projectId: string,
+): Promise<void> {
+  if ((await sql.all(SQL.isRemoved, [projectId])).length === 0) return;
+  await removeDownloadsOfProject(sql, folder, projectId);
+  await removeSyncedRecords(sql, projectId);
+  await removeSyncedHistory(sql, projectId);
 }
 
 export async function putDirectory(
@@ -37,10 +50,8 @@ export async function putDirectory(
   await sql.run(SQL.putProjects, [JSON.stringify(directory.projects)]);
 
   for (const projectId of directory.removedProjectIds) {
-    if ((await sql.run(SQL.markRemoved, [projectId])) === 0) continue;
-    await removeDownloadsOfProject(sql, folder, projectId);
-    await removeSyncedRecords(sql, projectId);
-    await removeSyncedHistory(sql, projectId);
+    if ((await sql.run(SQL.markRemoved, [projectId])) > 0)
+      await clearIfRemoved(sql, folder, projectId);
   }
 }
 

@@ -1,4 +1,10 @@
-import { documentPath, RefusalError, refusalStatus, type Refusal, type RefusalCode } from "@tackline/rules";
+import {
+  documentPath,
+  RefusalError,
+  refusalStatus,
+  type Refusal,
+  type RefusalCode,
+} from "@tackline/rules";
 import { listKeptDocuments } from "./documentService";
 import type { Transfer } from "./events";
 import { createQueue } from "./queue";

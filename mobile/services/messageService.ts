@@ -25,7 +25,8 @@ const SQL = {
       (SELECT record FROM messages WHERE project_id = ?1 AND thread = threads.value ${NEWEST_FIRST} LIMIT 1) AS last,
       (SELECT count(*) FROM (
         SELECT 1 FROM messages
-        WHERE project_id = ?1 AND thread = threads.value AND created_by <> ?2 AND position > coalesce(read_marks.seq, 0)
+        WHERE project_id = ?1 AND thread = threads.value AND created_by <> ?2
+          AND position > coalesce(read_marks.seq, 0) AND NOT was_read
         LIMIT ${MOST_UNREAD}
       )) AS unread
     FROM json_each(?3) AS threads
@@ -34,8 +35,12 @@ const SQL = {
   markRead: `
     INSERT INTO read_marks (project_id, thread, seq) VALUES (?, ?, ?)
     ON CONFLICT DO UPDATE SET seq = excluded.seq WHERE seq < excluded.seq`,
-  unannounced: "SELECT record FROM messages WHERE announced = 0 AND created_at > ? ORDER BY position",
+  unannounced:
+    "SELECT record FROM messages WHERE announced = 0 AND created_at > ? ORDER BY position",
   markAnnounced: "UPDATE messages SET announced = 1 WHERE id IN (SELECT value FROM json_each(?))",
+  rememberRead: `
+    UPDATE messages SET was_read = 1 FROM read_marks AS mark
+    WHERE mark.project_id = messages.project_id AND mark.thread = messages.thread AND position <= seq`,
   forgetMarks: "DELETE FROM read_marks",
   forgetOrder: "UPDATE messages SET record = json_set(record, '$.seq', 0) WHERE record ->> 'seq'",
 };
@@ -91,6 +96,7 @@ export async function markReadUpTo(
 
 /** A restored server numbers messages from an earlier point, so old numbers would bury new ones. */
 export async function forgetMessageOrder(sql: Sql): Promise<void> {
+  await sql.run(SQL.rememberRead);
   await sql.run(SQL.forgetMarks);
   await sql.run(SQL.forgetOrder);
 }

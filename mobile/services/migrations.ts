@@ -111,6 +111,8 @@ const messages = `
   CREATE TABLE messages (
     ${RECORD_COLUMNS},
     announced INTEGER NOT NULL DEFAULT 0,
+    -- Set at a restore, which makes the read marks meaningless.
+    was_read INTEGER NOT NULL DEFAULT 0,
     recipient_id TEXT AS (record ->> 'recipientId') STORED,
     -- Empty for the channel. For a direct thread, its two people's ids in order.
     thread TEXT AS (coalesce(min(created_by, recipient_id) || max(created_by, recipient_id), '')) STORED,

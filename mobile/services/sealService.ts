@@ -3,8 +3,8 @@ import type { Cipher } from "../types/media";
 import { isInDraft } from "./draftService";
 import type { MediaFolder } from "./mediaFolder";
 import { getRecord } from "./recordService";
-import type { UserStorage } from "./userStorage";
 import { isUnsentFile } from "./uploadQueueService";
+import type { UserStorage } from "./userStorage";
 
 const SEALED = ".sealed";
 // A server that is restored from a backup loses its newest files, and needs them from their authors.

@@ -1,5 +1,6 @@
 import { filesOf, type Entity, type Envelope, type Refusal } from "@tackline/rules";
 import type { Sql } from "./database";
+import { clearIfRemoved } from "./directoryService";
 import { dropUnsentVersions } from "./editService";
 import { getServerRecord, listItemsOfRecord, listOutbox, retryFailedItems } from "./outboxService";
 import { sendableItems } from "./pushService";
@@ -99,7 +100,11 @@ export async function discardUnsent(
   { database, events, folder, worker }: Session,
   work: UnsentWork,
 ): Promise<void> {
-  const paths = await database.transaction((sql) => giveUp(sql, work));
+  const paths = await database.transaction(async (sql) => {
+    const unneeded = await giveUp(sql, work);
+    await clearIfRemoved(sql, folder, work.record.projectId);
+    return unneeded;
+  });
   await Promise.all(paths.map(folder.remove));
   events.emit({ type: "changed", topics: [work.entity, "outbox"] });
   void worker.sync();

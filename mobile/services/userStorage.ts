@@ -47,7 +47,11 @@ export async function openStorage(device: Device, userId: string): Promise<UserS
   }
 }
 
-export async function closeStorage(device: Device, storage: UserStorage, now: number): Promise<void> {
+export async function closeStorage(
+  device: Device,
+  storage: UserStorage,
+  now: number,
+): Promise<void> {
   await sealFolder(storage, device.cipher, now).finally(storage.database.close);
   await setUnsealed(device.keychain, storage.userId, false);
 }
