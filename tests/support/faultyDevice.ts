@@ -1,4 +1,5 @@
 import axios from "axios";
+import { withTransfers } from "../../dev/standIns/transfers";
 
 /**
  * Passes a device's requests, frames, SQL statements and writes through `faults`, and lets the app
@@ -53,13 +54,15 @@ export function faultyDevice(device, faults) {
     return { ...socket, send: unlessLost(socket.send) };
   }
 
+  const network = { ...device.network, httpAdapter: whileAlive(httpAdapter), openSocket };
+  const files = withTransfers(device.files, network);
   return {
     ...device,
+    network,
     databases: { ...device.databases, open: whileAlive(open) },
     keychain: watching(device.keychain, ["set", "remove"], "beforeWrite"),
-    files: watching(device.files, ["write", "adopt", "move", "remove", "download"], "beforeWrite"),
+    files: watching(files, ["write", "adopt", "move", "remove", "download"], "beforeWrite"),
     notifier: watching(device.notifier, ["show"], "beforeNotification"),
-    network: { ...device.network, httpAdapter: whileAlive(httpAdapter), openSocket },
     clock: {
       ...device.clock,
       after: (delayMs, action) => device.clock.after(delayMs, () => isDead || action()),

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { pickDocument, saveDocument } from "../../mobile/store/documentSlice";
+import { saveVoiceNote } from "../../mobile/store/noteSlice";
 import { attachPhoto, keepLibraryPicture } from "../../mobile/store/photoSlice";
 
 export const PLAN = "%PDF-1.7 a plan sheet";
@@ -17,6 +18,13 @@ export async function addPhoto(phone, owner = {}) {
   const capture = await phone.dispatch(keepLibraryPicture());
   await phone.dispatch(attachPhoto(capture, { projectId: phone.job.projectId, ...owner }));
   return capture;
+}
+
+export async function addVoiceNote(phone) {
+  const note = { id: randomUUID(), projectId: phone.job.projectId, pinId: null, text: "" };
+  const recording = await phone.device.audio.record();
+  await phone.dispatch(saveVoiceNote(note, { uri: await recording.stop(), durationSec: 4 }));
+  return note;
 }
 
 export async function addDocument(phone, name = `${randomUUID()}.pdf`, content = PLAN) {

@@ -1,5 +1,8 @@
 import { hang, loseReply, loseRequest } from "../support/network";
 
+// No time passes during a request here, and reporting progress is much of a request's cost.
+const WITHOUT_PROGRESS = { onUploadProgress: undefined, onDownloadProgress: undefined };
+
 /** Stands between a phone and the server, and deals each request the next of the given fates. */
 export function badLink(phone, pageSize) {
   const delayed = [];
@@ -40,7 +43,7 @@ export function badLink(phone, pageSize) {
       params: { ...request.params, limit: pageSize },
     };
     const handle = handlers[fates.shift() ?? "deliver"];
-    return handle(request, (changes) => forward({ ...paging, ...changes }));
+    return handle(request, (changes) => forward({ ...WITHOUT_PROGRESS, ...paging, ...changes }));
   };
 
   return {

@@ -6,6 +6,7 @@ import { killAfter, unlessKilled } from "../support/kills";
 import { syncEnded } from "../support/network";
 import { actions } from "./actions";
 import { badLink } from "./badLink";
+import { giveEmptyDatabase } from "./emptyDatabase";
 
 // The foreman has a tablet too, and may change anyone's pin, so edits meet often.
 const OWNERS = ["crew", "foreman", "foreman", "otherCrew"];
@@ -17,6 +18,7 @@ async function joinCrew(job, user, { skewMs, hasSocket, pageSize }) {
   const phone = new Phone(job);
   phone.faults.blocksSockets = !hasSocket;
   phone.clock.skewBy(skewMs);
+  await giveEmptyDatabase(phone, user);
   await phone.services.begin(await startSession(job.server, user));
   await phone.dispatch(startApp());
   await syncEnded(phone);

@@ -24,8 +24,7 @@ export async function killAtEachStep(phone, hook, { prepare, action, look }) {
   for (let steps = 0, wasKilled = true; wasKilled; steps++) {
     await prepare?.();
     killAfter(phone, hook, steps);
-    await unlessKilled(phone, action);
-    wasKilled = phone.device.isDead();
+    wasKilled = !(await unlessKilled(phone, () => action().then(() => true)));
     if (steps === 0 && !wasKilled) throw new Error(`The action never came to a ${hook}`);
 
     delete phone.faults[hook];
