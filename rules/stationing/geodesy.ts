@@ -69,6 +69,16 @@ export const RADIANS_PER_DEGREE = Math.PI / 180;
 /** The shortest that a degree of latitude gets. For search boxes and drawing, never for stations. */
 export const METRES_PER_DEGREE = 110_574;
 
+/** As `stepAside`, for drawing: a little out, and many times quicker. */
+export function sketchAside({ lat, lon, azimuth }: Heading, metres: number): LatLon {
+  const degrees = metres / METRES_PER_DEGREE;
+  const angle = azimuth * RADIANS_PER_DEGREE;
+  return {
+    lat: lat - degrees * Math.sin(angle),
+    lon: lon + (degrees * Math.cos(angle)) / Math.cos(lat * RADIANS_PER_DEGREE),
+  };
+}
+
 /** A box that holds everything within this distance. */
 export function boundsAround({ lat, lon }: LatLon, metres: number): Bounds {
   const latReach = metres / METRES_PER_DEGREE;

@@ -3,7 +3,7 @@ import {
   isWithin,
   METRES_PER_DEGREE,
   metresPer,
-  stepAside,
+  sketchAside,
   travel,
   type Equation,
   type Heading,
@@ -56,7 +56,7 @@ function labelReach(azimuth: number): number {
 }
 
 function crossLine(key: string, at: Heading, color: string, scale: number): MapLine {
-  const points = [stepAside(at, -TICK_REACH * scale), stepAside(at, TICK_REACH * scale)];
+  const points = [sketchAside(at, -TICK_REACH * scale), sketchAside(at, TICK_REACH * scale)];
   return { key: `${key} ${at.lat} ${at.lon}`, points, color, width: 3 };
 }
 
@@ -74,7 +74,7 @@ function equationLabels(
   unit: StationUnit,
   scale: number,
 ): MapMarker[] {
-  const middle = stepAside(equation, EQUATION_REACH * scale);
+  const middle = sketchAside(equation, EQUATION_REACH * scale);
   const half = (LABEL_HEIGHT / 2) * scale;
   return [
     stationLabel(formatStation(equation.back, unit), equation, raised(middle, half)),
@@ -123,7 +123,7 @@ export function alignmentOverlay(stationing: Stationing, viewport: Viewport): Ov
         stationLabel(
           formatStation(tick.station, stationing.unit, 0),
           tick,
-          stepAside(tick, -labelReach(tick.azimuth) * scale),
+          sketchAside(tick, -labelReach(tick.azimuth) * scale),
         ),
       ),
       ...equations.flatMap((equation) => equationLabels(equation, stationing.unit, scale)),
