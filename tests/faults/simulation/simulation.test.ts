@@ -37,6 +37,7 @@ test(
       unbiased: true,
       timeout: SCHEDULE_TIMEOUT_MS,
       includeErrorInReport: true,
+      endOnFailure: !process.env.SHRINK,
     });
   },
   SHRINKING_TIMEOUT_MS + SCHEDULES * 5000,
