@@ -3,8 +3,14 @@ import { withDangerousMod } from "expo/config-plugins";
 import { cpSync } from "node:fs";
 import path from "node:path";
 import en from "./locales/en.json";
+import es from "./locales/es.json";
+import fr from "./locales/fr.json";
+import ht from "./locales/ht.json";
+import pl from "./locales/pl.json";
+import pt from "./locales/pt.json";
+import uk from "./locales/uk.json";
 
-const translations = { en };
+const translations = { en, es, fr, ht, pl, pt, uk };
 
 const serverUrl = process.env.TACKLINE_SERVER_URL;
 if (!serverUrl) throw new Error("Set TACKLINE_SERVER_URL to the address of your Tackline server.");

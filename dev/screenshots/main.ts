@@ -21,12 +21,23 @@ const { values: options, positionals: chosenTours } = parseArgs({
   allowPositionals: true,
   options: {
     sizes: { type: "string", default: "phone,tablet" },
-    languages: { type: "string", default: "en" },
+    languages: { type: "string", default: "en,fr,uk" },
+    "text-scale": { type: "string", default: "1" },
     out: { type: "string", default: "dist/screenshots" },
     // The address of a preview that is already running, which saves building one.
     preview: { type: "string" },
   },
 });
+
+/** Runs in the page. A browser has no setting that scales text alone, as a phone's does. */
+function enlargeText(scale: number): void {
+  if (document.body.dataset.textScale) return;
+  document.body.dataset.textScale = String(scale);
+  for (const rule of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
+    if (rule instanceof CSSStyleRule && rule.style.fontSize)
+      rule.style.fontSize = `calc(${rule.style.fontSize} * ${scale})`;
+  }
+}
 
 async function walk(
   browser: Browser,
@@ -50,6 +61,7 @@ async function walk(
   page.on("pageerror", console.error);
 
   async function shoot(picture: string): Promise<void> {
+    await page.evaluate(enlargeText, Number(options["text-scale"]));
     await page.waitForTimeout(SETTLE_MS);
     await page.screenshot({
       path: path.join(folder, `${picture}.png`),

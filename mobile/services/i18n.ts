@@ -1,12 +1,30 @@
-import "@formatjs/intl-pluralrules/locale-data/en.js";
+// Hermes has no Intl.PluralRules. The polyfill is forced, so that tests count as phones do.
+// It has no rules for Haitian Creole, which therefore gets those loaded first.
 import "@formatjs/intl-pluralrules/polyfill-force.js";
+
+import "@formatjs/intl-pluralrules/locale-data/en.js";
+import "@formatjs/intl-pluralrules/locale-data/es.js";
+import "@formatjs/intl-pluralrules/locale-data/fr.js";
+import "@formatjs/intl-pluralrules/locale-data/pl.js";
+import "@formatjs/intl-pluralrules/locale-data/pt.js";
+import "@formatjs/intl-pluralrules/locale-data/uk.js";
 import { createInstance } from "i18next";
 import en from "../locales/en.json";
+import es from "../locales/es.json";
+import fr from "../locales/fr.json";
+import ht from "../locales/ht.json";
+import pl from "../locales/pl.json";
+import pt from "../locales/pt.json";
+import uk from "../locales/uk.json";
+
+const translations = Object.entries({ en, es, fr, ht, pl, pt, uk });
 
 export const i18n = createInstance();
 
 void i18n.init({
-  resources: { en: { translation: en } },
+  resources: Object.fromEntries(
+    translations.map(([language, translation]) => [language, { translation }]),
+  ),
   lng: "en",
   fallbackLng: "en",
   initAsync: false,

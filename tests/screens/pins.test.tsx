@@ -1,4 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { Readout } from "../../mobile/screens/map/Readout";
+import { ListMap } from "../support/ListMap";
 import { find, gone, openApp, openProject, panTo, stationedJob, tap, type } from "../support/app";
 import { AT_13_50, passingReading } from "../support/records";
 
@@ -115,4 +117,19 @@ test("a refused pin is listed with its reason, and can be discarded", async () =
   await tap("Discard", "Discard");
 
   expect(await find("Nothing is waiting to be sent.")).toBeVisible();
+});
+
+test("moving the crosshair renders the readout and nothing else", async () => {
+  await crewOnTheMap();
+  await find("10+00.00");
+  const map = screen.UNSAFE_getByType(ListMap);
+  const elements = screen.UNSAFE_root.findAll(() => true);
+  const inReadout = screen.UNSAFE_getByType(Readout).findAll(() => true);
+  const others = elements.filter((element) => !inReadout.includes(element));
+  const propsBefore = others.map(({ props }) => props);
+
+  act(() => map.props.onMove(AT_13_50, true));
+
+  expect(screen.getByText("13+50.00")).toBeVisible();
+  expect(others.filter(({ props }, index) => props !== propsBefore[index]).length).toBe(0);
 });

@@ -15,8 +15,6 @@ export const map: Tour = {
     await tap(page, station.go, pin.type.gauge);
     await fill(page, {
       [field.wetDensity]: "147.6",
-      [field.moisturePct]: "0",
-      [field.targetDensity]: "155",
     });
     await shoot("gauge-form");
     await tap(page, /^114\+75/);

@@ -4,6 +4,11 @@ import { i18n, t } from "../i18n";
 // Making a formatter is slow on Hermes, and the readout formats on every frame.
 const formatters = new Map<string, Intl.NumberFormat>();
 
+/** No system has number formats for Haitian Creole. Haiti writes numbers as France does. */
+function numberLocale(): string {
+  return i18n.language === "ht" ? "fr" : i18n.language;
+}
+
 export function numberLabel(
   value: number,
   fewestDecimals: number,
@@ -12,7 +17,7 @@ export function numberLabel(
   const key = `${i18n.language} ${fewestDecimals} ${mostDecimals}`;
   const formatter =
     formatters.get(key) ??
-    new Intl.NumberFormat(i18n.language, {
+    new Intl.NumberFormat(numberLocale(), {
       minimumFractionDigits: fewestDecimals,
       maximumFractionDigits: mostDecimals,
       useGrouping: false,

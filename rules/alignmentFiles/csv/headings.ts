@@ -9,11 +9,11 @@ export const NO_COLUMN = -1;
 // The likeliest meaning comes first: an export may hold both Latitude and Northing.
 const HEADINGS: Record<keyof Columns, RegExp[]> = {
   station: [
-    /^(sta|stn|station(s|ing)?|cha[iî]nage|estaci[oó]n|progresiva|estaca|pikieta.*|kilometra.*|пікет.*)$/,
+    /^(sta|stn|station(s|ing)?|cha[iî]nage|estaci[oó]n|progresiva|estaca|estasyon|pikieta.*|kilometra.*|пікет.*)$/,
     /^(ch|pk|km|пк|км|dist|distance|measure)$/,
   ],
-  lat: [/^(lat|latitude?|szeroko.*|широта)$/, /^(y|northing|north)$/],
-  lon: [/^(lon|long|lng|longitude?|d.ugo.*|довгота)$/, /^(x|easting|east)$/],
+  lat: [/^(lat|latitude?|latitid|szeroko.*|широта)$/, /^(y|northing|north)$/],
+  lon: [/^(lon|long|lng|longitude?|lonjitid|d.ugo.*|довгота)$/, /^(x|easting|east)$/],
 };
 
 function columnHeaded(cells: string[], patterns: RegExp[]): number {
