@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
-import { Dialog, Portal } from "react-native-paper";
+import { Modal, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { corners, space } from "../constants/theme";
+import { corners, palette, space } from "../constants/theme";
 import { ActionButton } from "./ActionButton";
 import { AppText } from "./AppText";
 import { Columns } from "./Columns";
@@ -33,12 +33,14 @@ export function AppDialog({
   const maxHeight = useWindowDimensions().height - top - bottom - keyboardHeight - space.loose;
   return (
     <Portal>
-      <Dialog
+      {/* Paper's Dialog would name its backdrop to screen readers in English. */}
+      <Modal
         visible
         onDismiss={onDismiss}
-        style={[styles.dialog, { marginBottom: keyboardHeight }]}
+        overlayAccessibilityLabel={t("common.close")}
+        contentContainerStyle={[styles.dialog, { marginBottom: keyboardHeight }]}
       >
-        <View role="dialog" aria-label={title} style={[styles.body, { maxHeight }]}>
+        <View role="dialog" aria-label={title} style={{ maxHeight }}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <AppText role="heading" size="title" bold>
               {title}
@@ -58,7 +60,7 @@ export function AppDialog({
             </Columns>
           </View>
         </View>
-      </Dialog>
+      </Modal>
     </Portal>
   );
 }
@@ -68,11 +70,10 @@ const styles = StyleSheet.create({
     width: "92%",
     maxWidth: 460,
     alignSelf: "center",
-    marginHorizontal: 0,
-    marginTop: 0,
+    backgroundColor: palette.surface,
     borderRadius: corners.dialog,
   },
-  body: { marginTop: 0 },
+
   content: { padding: space.large, gap: space.medium },
   buttons: { padding: space.large, paddingTop: space.tight },
   button: { flexGrow: 1, paddingHorizontal: space.tight },

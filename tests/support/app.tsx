@@ -1,4 +1,5 @@
 import { act, configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 import { App } from "../../mobile/App";
 import { createPool } from "../../server/database/pool";
 import { createJob, PASSWORD } from "./company";
@@ -11,6 +12,12 @@ configure({ asyncUtilTimeout: 20_000 });
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+export function setScreenSize(width, height) {
+  Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } });
+}
+
+beforeEach(() => setScreenSize(390, 844));
 
 const server = {
   url: process.env.TEST_SERVER_URL,
