@@ -26,6 +26,7 @@ export function nodeFiles(root: string): StoredFiles {
     write: async (file, bytes) => writeFileSync(placeFor(file), bytes),
     adopt: async (uri, file) => renameSync(uri, placeFor(file)),
     move: async (from, to) => renameSync(at(from), placeFor(to)),
+    clearCache: async () => rmSync(at("cache"), { recursive: true, force: true }),
     remove: async (file) => rmSync(at(file), { force: true }),
   };
 }

@@ -41,6 +41,8 @@ export const browserFiles: StoredFiles = {
     await remove(from);
   },
 
+  // A browser's picked files live in memory.
+  clearCache: async () => undefined,
   read: async (path) => new Uint8Array(await (await load(path)).arrayBuffer()),
   write: (path, bytes) => store(path, new Blob([new Uint8Array(bytes)])),
   adopt: async (uri, path) => store(path, await (await fetch(uri)).blob()),

@@ -3,7 +3,7 @@ import path from "node:path";
 import { parseArgs } from "node:util";
 import type { Browser } from "playwright-core";
 import { launchChromium } from "../browser/chromium";
-import { openPreviewPhone, signIn, type Addresses } from "../browser/previewPhone";
+import { openPreviewPhone, signIn } from "../browser/previewPhone";
 import { servePreview } from "../browser/servePreview";
 import { dropDatabase } from "../postgres";
 import { SAMPLE_PASSWORD, sampleCompany } from "../sampleJob/people";
@@ -41,7 +41,7 @@ function enlargeText(scale: number): void {
 
 async function walk(
   browser: Browser,
-  addresses: Addresses,
+  previewUrl: string,
   name: string,
   size: string,
   language: string,
@@ -53,6 +53,10 @@ async function walk(
   const folder = path.join(options.out, `${size}-${language}`);
   await mkdir(folder, { recursive: true });
 
+  // Tours change the job, so each has a copy of its own.
+  const database = `tackline_screenshots_${process.pid}_${size}`;
+  const server = await buildSampleServer(database, () => undefined);
+  const addresses = { previewUrl, serverUrl: await server.listen({ host: "127.0.0.1", port: 0 }) };
   const page = await openPreviewPhone(browser, addresses, {
     viewport: SIZES[size],
     locale: `${language}-US`,
@@ -78,16 +82,13 @@ async function walk(
     process.exitCode = 1;
   }
   await page.context().close();
+  await server.close();
+  await dropDatabase(database);
 }
 
 async function main(): Promise<void> {
-  const database = `tackline_screenshots_${process.pid}`;
-  const server = await buildSampleServer(database, () => undefined);
   const preview = options.preview ? null : await servePreview();
-  const addresses = {
-    previewUrl: options.preview ?? preview?.url ?? "",
-    serverUrl: await server.listen({ host: "127.0.0.1", port: 0 }),
-  };
+  const previewUrl = options.preview ?? preview?.url ?? "";
   const browser = await launchChromium();
   const allTours = (await readdir(path.join(__dirname, "tours"))).map(
     (file) => path.parse(file).name,
@@ -96,14 +97,13 @@ async function main(): Promise<void> {
   for (const language of options.languages.split(",")) {
     for (const name of chosenTours.length > 0 ? chosenTours : allTours) {
       await Promise.all(
-        options.sizes.split(",").map((size) => walk(browser, addresses, name, size, language)),
+        options.sizes.split(",").map((size) => walk(browser, previewUrl, name, size, language)),
       );
     }
   }
 
   await browser.close();
-  await Promise.all([preview?.close(), server.close()]);
-  await dropDatabase(database);
+  await preview?.close();
   console.log(`The pictures are in ${options.out}`);
 }
 

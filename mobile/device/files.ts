@@ -1,6 +1,15 @@
 import { Directory, File, Paths } from "expo-file-system";
 import type { Files } from "../types/media";
 
+// Not the whole cache, which also holds the fonts that are in use.
+const CACHES_OF_USER_FILES = [
+  "Camera",
+  "DocumentPicker",
+  "ImageManipulator",
+  "ImagePicker",
+  "reports",
+];
+
 function fileAt(path: string): File {
   return new File(Paths.document, path);
 }
@@ -30,6 +39,11 @@ export const files: Files = {
   async remove(path) {
     const file = fileAt(path);
     if (file.exists) file.delete();
+  },
+
+  async clearCache() {
+    const folders = CACHES_OF_USER_FILES.map((name) => new Directory(Paths.cache, name));
+    folders.filter(({ exists }) => exists).forEach((folder) => folder.delete());
   },
 
   async formWith(path, name, type) {

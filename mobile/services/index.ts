@@ -64,7 +64,7 @@ export function createServices(device: Device): Services {
     await removePasscode(device.keychain);
     current = null;
     if (account) giveUpToken(JSON.parse(account));
-    await Promise.all([ending?.close(), device.notifier.clear()]);
+    await Promise.all([ending?.close(), device.notifier.clear(), device.files.clearCache()]);
     await sealWhatWasLeftOpen(device);
   }
 

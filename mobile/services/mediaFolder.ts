@@ -3,7 +3,7 @@ import type { Device } from "../types/device";
 import type { DownloadOptions, Files } from "../types/media";
 
 /** One user's photos, recordings and documents, by media path. */
-export interface MediaFolder extends Omit<Files, "list" | "move" | "formWith"> {
+export interface MediaFolder extends Omit<Files, "list" | "move" | "clearCache" | "formWith"> {
   list(): Promise<string[]>;
   formWith(path: string, mime: string): Promise<FormData>;
 }

@@ -70,6 +70,8 @@ const pins = `
   CREATE INDEX pins_by_lot ON pins (project_id, deleted, lot, created_at) WHERE lot <> '';
   CREATE INDEX pins_by_lift ON pins (project_id, deleted, lift, created_at) WHERE lift <> '';
   CREATE INDEX pins_failed ON pins (project_id, deleted, created_at) WHERE result = 'fail';
+  CREATE INDEX pins_awaiting_lab ON pins (project_id, deleted, created_at)
+    WHERE type = 'core' AND result IS NULL;
   CREATE INDEX pins_by_retest ON pins (retest_of) WHERE retest_of IS NOT NULL;
 
   CREATE TABLE mixes (${RECORD_COLUMNS});

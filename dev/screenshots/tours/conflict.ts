@@ -22,8 +22,7 @@ export const conflict: Tour = {
   role: "crew",
   async walk(page, words, shoot) {
     const { notes, outbox, sync } = words;
-    // Tours at several sizes share a server, and each needs a note of its own.
-    const text = `Ticket ${page.viewportSize()?.width}`;
+    const text = "Truck 18";
 
     async function write(phone: Page, opener: string | RegExp, written: string): Promise<void> {
       await tap(phone, opener);

@@ -54,6 +54,9 @@ export function UnsentCard({ work }: { work: UnsentWork }): ReactNode {
   const handleCorrect = useCorrection(work);
   const refresh = useRefresh();
   const task = useTask();
+  // A note whose pin was discarded can go once it is unlinked.
+  const isCorrectable =
+    refusal?.code === "invalid" || (refusal?.code === "missingRecord" && entity === "note");
   const name = labelsOf(entity).name(record);
 
   return (
@@ -75,7 +78,7 @@ export function UnsentCard({ work }: { work: UnsentWork }): ReactNode {
       {refusal && (
         <View style={styles.below}>
           <AppText colour="fail">{refusalLabel(refusal)}</AppText>
-          {refusal.code === "invalid" && handleCorrect && (
+          {isCorrectable && handleCorrect && (
             <ActionButton label={t("outbox.correct")} onPress={handleCorrect} />
           )}
           <Columns>
