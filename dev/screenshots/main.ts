@@ -69,7 +69,7 @@ async function walk(
     await page.waitForTimeout(SETTLE_MS);
     await page.screenshot({
       path: path.join(folder, `${picture}.png`),
-      style: "details { display: none }",
+      style: "details, [data-testid=toast] { display: none !important }",
     });
   }
 

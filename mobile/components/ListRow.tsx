@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: "row",
     flexWrap: "wrap",
+    justifyContent: "flex-end",
     alignItems: "center",
     gap: space.small,
   },

@@ -29,7 +29,13 @@ export function ProjectLinks({ unreadMessages, onPress }: Props): ReactNode {
       {LINKS.map(([link, icon]) => (
         <Touchable key={link} style={styles.link} onPress={() => onPress(link)}>
           <Icon name={icon} colour="action" />
-          <AppText size="small" numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
+          <AppText
+            size="small"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            adjustsFontSizeToFit
+            style={styles.label}
+          >
             {t(`${link}.title`)}
           </AppText>
           {link === "messages" && (
@@ -45,7 +51,7 @@ export function ProjectLinks({ unreadMessages, onPress }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", marginBottom: -space.small },
-  link: { flexGrow: 1, flexShrink: 1, alignItems: "center" },
-  label: { fontWeight: "500", minWidth: 72, textAlign: "center" },
+  link: { flexGrow: 1, flexShrink: 1, minWidth: 64, alignItems: "center" },
+  label: { fontWeight: "500", textAlign: "center" },
   count: { position: "absolute", top: -2, left: "56%" },
 });

@@ -47,11 +47,17 @@ export function TopBar({ title, subtitle, onBack, children, menu }: Props): Reac
         )}
       </View>
       <View accessible role="heading" style={styles.titles}>
-        <AppText size="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <AppText size="title" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText size="small" colour="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <AppText
+            size="small"
+            colour="muted"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.3}
+          >
             {subtitle}
           </AppText>
         ) : null}

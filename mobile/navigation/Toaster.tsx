@@ -5,13 +5,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "../components/AppText";
 import { Icon } from "../components/Icon";
 import { commonStyles } from "../constants/styles";
-import { COLUMN_WIDTH, corners, palette, TOUCH_SIZE } from "../constants/theme";
+import { COLUMN_WIDTH, corners, palette } from "../constants/theme";
 import { useAppDispatch, useAppSelector } from "../hooks/useStore";
 import { selectToast, toastDismissed } from "../store/toastSlice";
 
 const DURATIONS_MS = { success: 3000, error: 7000 };
 
-/** Under the top bar, where neither the keyboard nor a thumb on the main action is in its way. */
+/** Over the top bar, clear of the keyboard, the main action and the map's readout. */
 export function Toaster(): ReactNode {
   const dispatch = useAppDispatch();
   const toast = useAppSelector(selectToast);
@@ -23,10 +23,11 @@ export function Toaster(): ReactNode {
     <View style={[StyleSheet.absoluteFill, styles.layer]}>
       <Snackbar
         key={toast.text}
+        testID="toast"
         visible
         duration={DURATIONS_MS[toast.tone]}
         onDismiss={() => dispatch(toastDismissed())}
-        wrapperStyle={[styles.wrapper, { top: top + TOUCH_SIZE }]}
+        wrapperStyle={[styles.wrapper, { top }]}
         style={[styles.toast, isError && styles.error]}
       >
         <View style={commonStyles.row}>

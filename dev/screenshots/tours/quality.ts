@@ -37,7 +37,6 @@ export const quality: Tour = {
     await shoot("tests-failing");
     await tap(page, result.fail);
     await shoot("failure-open");
-    // Without signal the retest stays on this phone, and the other tours still find the failure open.
     await setSwitch(page, "Signal", false);
     await tap(page, retest.action);
     await shown(page, gauge.save).waitFor();

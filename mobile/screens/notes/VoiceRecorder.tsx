@@ -10,7 +10,7 @@ import { commonStyles } from "../../constants/styles";
 import { corners, palette, space } from "../../constants/theme";
 import { useRecorder } from "../../hooks/useRecorder";
 import { durationLabel } from "../../services/labels/dateLabels";
-import { dotted } from "../../services/labels/numberLabels";
+import { dotted, unbroken } from "../../services/labels/numberLabels";
 import type { Recorded } from "../../store/noteSlice";
 import { DeniedNotice } from "../DeniedNotice";
 
@@ -44,7 +44,7 @@ export function VoiceRecorder({
       <ActionButton
         destroys
         icon="stop"
-        label={dotted(t("voice.stop"), elapsed)}
+        label={dotted(t("voice.stop"), unbroken(elapsed))}
         onPress={finish}
       />
     );

@@ -11,6 +11,7 @@ import { pl } from "date-fns/locale/pl";
 import { ptBR } from "date-fns/locale/pt-BR";
 import { uk } from "date-fns/locale/uk";
 import { i18n, t } from "../i18n";
+import { unbroken } from "./numberLabels";
 
 type Moment = string | number;
 
@@ -35,7 +36,7 @@ export function momentLabel(moment: Moment): string {
 /** For rows of a list: without this year's number, and never broken over two lines. */
 export function shortMomentLabel(moment: Moment): string {
   const withoutYear = i18n.language === "en" ? "MMM d, p" : "d MMM, p";
-  return inLanguage(moment, isThisYear(moment) ? withoutYear : "PP").replaceAll(" ", "\u00a0");
+  return unbroken(inLanguage(moment, isThisYear(moment) ? withoutYear : "PP"));
 }
 
 export function syncedLabel(syncedAt: number | null, now: number): string {

@@ -7,7 +7,7 @@ import {
   type StationUnit,
 } from "@tackline/rules";
 import { t } from "../i18n";
-import { dotted, numberLabel } from "./numberLabels";
+import { dotted, numberLabel, unbroken } from "./numberLabels";
 
 export function distanceLabel(distance: number, unit: StationUnit): string {
   return t("units.withUnit", {
@@ -24,7 +24,7 @@ export function offsetLabel(offset: number, unit: StationUnit): string {
 }
 
 export function stationOffsetLabel({ station, offset }: StationOffset, unit: StationUnit): string {
-  return dotted(formatStation(station, unit), offsetLabel(offset, unit));
+  return dotted(formatStation(station, unit), unbroken(offsetLabel(offset, unit)));
 }
 
 /** Where today's alignment puts a point. */
