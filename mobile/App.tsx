@@ -1,5 +1,5 @@
 import { StatusBar } from "expo-status-bar";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
@@ -21,6 +21,7 @@ interface Props {
 }
 
 export function App({ device, store }: Props): ReactNode {
+  useEffect(() => void device.keepPhonesUpright(), [device]);
   return (
     <GestureHandlerRootView style={commonStyles.fill}>
       <DeviceContext value={device}>

@@ -12,8 +12,7 @@ import uk from "./locales/uk.json";
 
 const translations = { en, es, fr, ht, pl, pt, uk };
 
-const serverUrl = process.env.TACKLINE_SERVER_URL;
-if (!serverUrl) throw new Error("Set TACKLINE_SERVER_URL to the address of your Tackline server.");
+const serverUrl = process.env.TACKLINE_SERVER_URL ?? "http://localhost:4000";
 
 // Bundling for a release sets NODE_ENV. Tokens and test results must not travel in the clear.
 if (process.env.NODE_ENV === "production" && !serverUrl.startsWith("https://")) {

@@ -16,6 +16,7 @@ import { lifecycle } from "./device/lifecycle";
 import { location } from "./device/location";
 import { createNetwork } from "./device/network";
 import { notifier } from "./device/notifier";
+import { keepPhonesUpright } from "./device/orientation";
 import { PhoneCamera } from "./device/PhoneCamera";
 import { PhonePdf } from "./device/PhonePdf";
 import { pictures } from "./device/pictures";
@@ -37,6 +38,7 @@ registerApp({
   clock,
   lifecycle,
   system,
+  keepPhonesUpright,
   biometrics,
   location,
   filePicker,

@@ -25,7 +25,8 @@ type Common =
   | "dictation"
   | "notifier"
   | "openPush"
-  | "backgroundTask";
+  | "backgroundTask"
+  | "keepPhonesUpright";
 
 /** The stand-ins that are the same in the browser and in Node. */
 export function commonStandIns({
@@ -43,7 +44,8 @@ export function commonStandIns({
     biometrics: fakeBiometrics(switches),
     dictation: fakeDictation(switches),
     cipher: webCipher,
-    // Neither has a system that would run it.
+    // Neither has a system that would do these.
+    keepPhonesUpright: async () => undefined,
     backgroundTask: { schedule: async () => undefined },
   };
 }

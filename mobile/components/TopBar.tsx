@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: space.tight },
   corner: { justifyContent: "flex-start", alignItems: "flex-end", padding: space.small },
   menu: { width: 280, maxHeight: "100%" },
 });

@@ -13,8 +13,8 @@ interface MapState {
   /** Null until the user has answered. */
   isLocationAllowed: boolean | null;
   fix: GpsFix | null;
-  /** The crosshair stays on the user, and new pins go where the GPS says. */
-  isFollowing: boolean;
+  /** With `gps`, the crosshair stays on the user. With `nobody`, it is where the map opened. */
+  aimedBy: "nobody" | "gps" | "hand";
   /** By project id: where its newest pin is. */
   latestWork: Record<string, LatLon | null>;
   clusters: PinCell[];
@@ -27,7 +27,7 @@ const initialState: MapState = {
   crosshair: null,
   isLocationAllowed: null,
   fix: null,
-  isFollowing: false,
+  aimedBy: "nobody",
   latestWork: {},
   clusters: [],
 };
@@ -56,8 +56,8 @@ export const mapSlice = createSlice({
         Math.abs(crosshair.lon - lon) < lonSpan / PIXELS_ACROSS;
       if (!isThere) state.crosshair = { lat, lon };
     },
-    followingChanged(state, { payload }: PayloadAction<boolean>) {
-      state.isFollowing = payload;
+    aimTaken(state, { payload }: PayloadAction<"gps" | "hand">) {
+      state.aimedBy = payload;
     },
     locationAnswered(state, { payload }: PayloadAction<boolean>) {
       state.isLocationAllowed = payload;
@@ -80,9 +80,10 @@ export const mapSlice = createSlice({
     selectBaseMap: (state) => state.baseMap,
     selectIsLocationAllowed: (state) => state.isLocationAllowed,
     selectFix: (state) => state.fix,
-    selectIsFollowing: (state) => state.isFollowing && state.fix !== null,
+    selectIsAimed: (state) => state.aimedBy !== "nobody",
+    selectIsFollowing: (state) => state.aimedBy === "gps" && state.fix !== null,
     /** The point that the readout describes, and that a new pin would take. */
-    selectAim: (state): LatLon | null => (state.isFollowing && state.fix) || state.crosshair,
+    selectAim: (state): LatLon | null => (state.aimedBy === "gps" && state.fix) || state.crosshair,
     selectLatestWork: (state, projectId: string) => state.latestWork[projectId],
     selectClusters: (state) => state.clusters,
   },
@@ -94,7 +95,7 @@ export const {
   mapSettled,
   baseMapSwitched,
   crosshairMoved,
-  followingChanged,
+  aimTaken,
   locationAnswered,
   fixReceived,
 } = mapSlice.actions;
@@ -102,6 +103,7 @@ export const {
   selectBaseMap,
   selectIsLocationAllowed,
   selectFix,
+  selectIsAimed,
   selectIsFollowing,
   selectAim,
   selectLatestWork,
@@ -132,8 +134,11 @@ export function loadClusters({
 /** Where a pin dropped at this moment goes. */
 export function takePlace(): Thunk<Place | null> {
   return async (_dispatch, getState, { device }) => {
-    const { fix, isFollowing, crosshair } = getState().map;
-    if (!isFollowing || !fix) return crosshair;
+    const { fix, aimedBy, crosshair, isLocationAllowed } = getState().map;
+    // Someone who taps a tile before the first fix expects the pin where they stand.
+    const awaitsFix = aimedBy !== "hand" && isLocationAllowed !== false && !fix;
+    if (awaitsFix) return crosshair && { ...crosshair, weakFix: { accuracyMetres: null } };
+    if (aimedBy !== "gps" || !fix) return crosshair;
     const { lat, lon, accuracyMetres } = fix;
     if (isStaleFix(fix, device.clock.now())) return { lat, lon, weakFix: { accuracyMetres: null } };
     return isWeakFix(fix) ? { lat, lon, weakFix: { accuracyMetres } } : { lat, lon };

@@ -121,6 +121,7 @@ export interface Device {
   location: Location;
   filePicker: FilePicker;
   system: System;
+  keepPhonesUpright(): Promise<void>;
   biometrics: Biometrics;
   pictures: Pictures;
   audio: Audio;

@@ -19,6 +19,14 @@ describe("placing a pin", () => {
     expect(await find("GPS accuracy is low")).toBeVisible();
   });
 
+  test("a pin dropped before the first fix, with the map untouched, brings the warning too", async () => {
+    await crewOnTheMap({ gps: null });
+
+    await tap("POI", "Save pin");
+
+    expect(await find("GPS accuracy is low")).toBeVisible();
+  });
+
   test("a typed station and offset place the pin, with no GPS warning", async () => {
     const { phone } = await crewOnTheMap({ gps: { ...AT_13_50, accuracyMetres: null } });
     await find("At your position");

@@ -5,6 +5,7 @@ import { createPool } from "../../server/database/pool";
 import { createJob, PASSWORD } from "./company";
 import { ListMap } from "./ListMap";
 import { PASSCODE, signedInPhone } from "./phone";
+import { STRAIGHT_LINE } from "./records";
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -54,13 +55,14 @@ export async function openApp(phone) {
   await gone("Enter your PIN");
 }
 
-/** The user's phone, with the project's map on its screen. */
+/** The user's phone, with the project's map on its screen. Without a `gps`, it is aimed by hand. */
 export async function openProject(job, user, conditions = {}) {
   const phone = await signedInPhone(job, user);
   phone.switches.set(conditions);
   await openApp(phone);
   await tap("Route 6 overlay");
-  await screen.findByTestId("map");
+  const map = await screen.findByTestId("map");
+  if (!("gps" in conditions)) await fire(map, "tap", STRAIGHT_LINE[0]);
   return phone;
 }
 

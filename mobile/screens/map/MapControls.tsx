@@ -10,8 +10,8 @@ import { useDevice } from "../../hooks/useDevice";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { selectStationUnit } from "../../store/alignmentSlice";
 import {
+  aimTaken,
   baseMapSwitched,
-  followingChanged,
   selectBaseMap,
   selectFix,
   selectIsFollowing,
@@ -40,7 +40,7 @@ export function MapControls({ projectId, stationing, onGoTo }: Props): ReactNode
   const [isGoingTo, setGoingTo] = useState(false);
 
   function handleMyLocation(): void {
-    dispatch(hasFix ? followingChanged(true) : toastShown({ text: t("map.noFix"), tone: "error" }));
+    dispatch(hasFix ? aimTaken("gps") : toastShown({ text: t("map.noFix"), tone: "error" }));
   }
 
   return (

@@ -90,6 +90,7 @@ export function ProjectMapScreen({
       <View style={styles.map}>
         {alignment !== undefined && latestWork !== undefined && (
           <JobMap
+            key={projectId}
             projectId={projectId}
             stationing={stationing}
             home={latestWork ?? alignment?.vertices[0] ?? null}

@@ -3,11 +3,12 @@ import { useEffect, useEffectEvent, useRef, type RefObject } from "react";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { workingRegion } from "../../services/map/region";
 import {
+  aimTaken,
   crosshairMoved,
-  followingChanged,
   mapClosed,
   mapSettled,
   selectFix,
+  selectIsAimed,
   selectIsFollowing,
 } from "../../store/mapSlice";
 import type { MapHandle, Region } from "../../types/map";
@@ -38,7 +39,7 @@ export function useMapCamera({ region, stationing, home, focus }: Options): MapC
   const fix = useAppSelector(selectFix);
   const isFollowing = useAppSelector(selectIsFollowing);
   const mapRef = useRef<MapHandle>(null);
-  const hasUserAimed = useRef(false);
+  const isAimed = useAppSelector(selectIsAimed);
 
   function lookAt(point: LatLon): void {
     const close = workingRegion(point);
@@ -48,8 +49,7 @@ export function useMapCamera({ region, stationing, home, focus }: Options): MapC
   }
 
   function takeOver(): void {
-    hasUserAimed.current = true;
-    if (isFollowing) dispatch(followingChanged(false));
+    if (isFollowing || !isAimed) dispatch(aimTaken("hand"));
   }
 
   function aimAt(point: LatLon): void {
@@ -59,11 +59,11 @@ export function useMapCamera({ region, stationing, home, focus }: Options): MapC
 
   const handleNews = useEffectEvent(() => {
     if (fix && isFollowing) return lookAt(fix);
-    if (hasUserAimed.current) return;
+    if (isAimed) return;
     const isOnTheJob =
       fix &&
       (!home || stationing?.locate(fix) || courseBetween(home, fix).metres < ON_THE_JOB_METRES);
-    if (isOnTheJob) dispatch(followingChanged(true));
+    if (isOnTheJob) dispatch(aimTaken("gps"));
     else if (home) lookAt(home);
   });
   const handleFocus = useEffectEvent(() => focus && aimAt(focus));
