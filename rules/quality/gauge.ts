@@ -1,7 +1,7 @@
 import Big from "big.js";
 import type { Material } from "../records/mix";
 import { fromStoredUnit, type UnitSystem } from "../units";
-import { judgeCompaction, roundToTenth, type SpecLimits, type Verdict } from "./verdict";
+import { divideToTenth, judgeCompaction, type SpecLimits, type Verdict } from "./verdict";
 
 export interface GaugeNumbers extends SpecLimits {
   wetDensity: number;
@@ -16,18 +16,18 @@ export interface GaugeOutcome extends Verdict {
 
 /** On asphalt the gauge takes the binder's hydrogen for water, so the wet density is the true one. */
 function wetToDryRatio({ moisturePct, material }: GaugeNumbers): Big {
-  return material === "asphalt" ? Big(1) : Big(moisturePct).div(100).plus(1);
+  return material === "asphalt" ? Big(1) : Big(moisturePct).times(0.01).plus(1);
 }
 
 /** Worked out in the user's unit: converting the stored, rounded figure would round twice. */
 export function dryDensityIn(numbers: GaugeNumbers, units: UnitSystem): number {
   const wetDensity = fromStoredUnit(numbers.wetDensity, "density", units);
-  return roundToTenth(Big(wetDensity).div(wetToDryRatio(numbers)));
+  return divideToTenth(wetDensity, wetToDryRatio(numbers)).toNumber();
 }
 
 export function evaluateGauge(numbers: GaugeNumbers): GaugeOutcome {
   // One division, so that the dry density's rounding never reaches the compaction.
   const wetTarget = wetToDryRatio(numbers).times(numbers.targetDensity);
-  const compaction = Big(numbers.wetDensity).times(100).div(wetTarget);
+  const compaction = divideToTenth(Big(numbers.wetDensity).times(100), wetTarget);
   return { dryDensity: dryDensityIn(numbers, "us"), ...judgeCompaction(compaction, numbers) };
 }

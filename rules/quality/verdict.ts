@@ -19,6 +19,13 @@ export function roundToTenth(value: Big): number {
   return value.round(1, Big.roundHalfUp).toNumber();
 }
 
+// Its divisions stop at the tenth, correctly rounded, and do not work out twenty decimals first.
+const Tenths = Object.assign(Big(), { DP: 1, RM: Big.roundHalfUp });
+
+export function divideToTenth(dividend: Big.BigSource, divisor: Big): Big {
+  return Tenths(dividend).div(divisor);
+}
+
 /** Pass or fail goes by the rounded figure, which is the one that the inspector reads. */
 export function judgeCompaction(
   exactPct: Big,

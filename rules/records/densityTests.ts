@@ -46,7 +46,7 @@ export const gaugeReading = gaugeNumbers
     depthIn: inches.nullable(),
     ...placeInTheWork,
   })
-  .transform((entries) => ({ ...entries, ...evaluateGauge(entries) }));
+  .transform((entries) => Object.assign(entries, evaluateGauge(entries)));
 
 const AWAITING_LAB = { airVoidsPct: null, compactionPct: null, result: null };
 
