@@ -13,7 +13,7 @@ function localServerUrl(): string {
 const serverUrl = process.env.DATABASE_URL ?? localServerUrl();
 
 /** The address of a database on the PostgreSQL server that development and tests use. */
-export function databaseUrlOf(name: string): string {
+function databaseUrlOf(name: string): string {
   const url = new URL(serverUrl);
   url.pathname = name;
   return url.href;

@@ -16,13 +16,15 @@ interface DraftedForm<Name extends string, Output> extends EntryForm<Name, Outpu
 /** A form that fills a screen, keeps a draft, and closes once it is saved. */
 export function useDraftedForm<Name extends string, Output>(
   options: Parameters<typeof useEntryForm<Name, Output>>[0],
+  /** For a form that has something to lose before anything is typed. */
+  startsChanged: boolean = false,
 ): DraftedForm<Name, Output> {
   const navigation = useNavigation();
   const typed = useRestoredDraft<Typed>();
   const form = useEntryForm({ ...options, typed });
   const draft = useDraft(
     { texts: form.texts, units: form.units },
-    typed !== undefined || form.isChanged,
+    startsChanged || typed !== undefined || form.isChanged,
   );
   const task = useTask();
 

@@ -24,7 +24,7 @@ interface Traced {
   order: string;
 }
 
-export function testOf(pin: Pick<Pin, "gauge" | "core">): DensityTest | null {
+function testOf(pin: Pick<Pin, "gauge" | "core">): DensityTest | null {
   return pin.gauge ?? pin.core;
 }
 

@@ -10,7 +10,7 @@ import type { Kind } from "./kinds";
 const vertex = z.object({ lat: latitude, lon: longitude, station: distance });
 
 /** The starting station is the first vertex's. */
-export const alignmentEntries = z.object({
+const alignmentEntries = z.object({
   unit: z.enum(stationUnits),
   vertices: z.array(vertex).max(limits.alignmentVertices).refine(isUsableLine),
 });

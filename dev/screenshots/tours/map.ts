@@ -5,6 +5,7 @@ export const map: Tour = {
   role: "foreman",
   async walk(page, { common, field, station, pin, gauge, alignment, sync }, shoot) {
     await tap(page, "Route 6 overlay");
+    await shown(page, like(`${gauge.name} · `)).waitFor();
     await shoot("map");
     await setSwitch(page, "Signal", false);
     await tap(page, station.goTo);

@@ -66,7 +66,9 @@ export const quality: Tour = {
     await shoot("rolling-check");
     await scrollTo(page, field.depthIn);
     await shoot("gauge-form-mix");
-    await tap(page, gauge.save, pin.type.core);
+    await tap(page, gauge.save);
+    await shoot("gps-warning");
+    await tap(page, pin.saveAnyway, pin.type.core);
     await scrollTo(page, test.areaLabel);
     await shoot("core-form-mix");
 

@@ -9,14 +9,13 @@ import { ListRow } from "../../components/ListRow";
 import { OptionRow } from "../../components/OptionRow";
 import { Page } from "../../components/Page";
 import { Section } from "../../components/Section";
-import { useDraft, useRestoredDraft } from "../../hooks/useDraft";
-import { useEntryForm, type Typed } from "../../hooks/useEntryForm";
+import { useDraftedForm } from "../../hooks/useDraftedForm";
 import { useLoad } from "../../hooks/useLoad";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
-import { useTask } from "../../hooks/useTask";
 import { TEXT } from "../../services/formFields";
 import { sizeLabel } from "../../services/labels/numberLabels";
 import { loadDocuments, saveDocument, selectDocuments } from "../../store/documentSlice";
+import { showSaved } from "../../store/toastSlice";
 import type { ScreenProps } from "../../types/navigation";
 import { DeleteButton } from "../DeleteButton";
 
@@ -29,20 +28,20 @@ export function DocumentFormScreen({
   const dispatch = useAppDispatch();
   const isNew = document.revision === undefined;
   const entries = useAppSelector((state) => selectDocuments(state, projectId)) ?? [];
-  const form = useEntryForm({
-    schema: documentEntries,
-    fields: { name: TEXT, folder: TEXT },
-    start: document,
-    typed: useRestoredDraft<Typed>(),
-  });
-  const draft = useDraft({ texts: form.texts }, isNew || form.isChanged);
-  const task = useTask();
+  const form = useDraftedForm(
+    {
+      schema: documentEntries,
+      fields: { name: TEXT, folder: TEXT },
+      start: document,
+    },
+    isNew,
+  );
   const folders = [...new Set(entries.map((entry) => entry.document.folder))].filter(Boolean);
   useLoad(loadDocuments, projectId, []);
 
   async function save(values: z.infer<typeof documentEntries>): Promise<void> {
     await dispatch(saveDocument({ ...document, ...values }));
-    await draft.leaveSaved(t("pin.saved", { name: values.name }));
+    await dispatch(showSaved(t("pin.saved", { name: values.name })));
   }
 
   return (
@@ -50,8 +49,8 @@ export function DocumentFormScreen({
       footer={
         <ActionButton
           label={t("common.save")}
-          isBusy={task.isBusy}
-          onPress={() => task.run(() => form.submit(save))}
+          isBusy={form.isSaving}
+          onPress={() => form.saveAndLeave(save)}
         />
       }
     >
@@ -81,11 +80,11 @@ export function DocumentFormScreen({
       {!isNew && (
         <DeleteButton
           name={document.name}
-          onDelete={() => dispatch(saveDocument({ ...document, deleted: true })).then(draft.finish)}
+          onDelete={() => dispatch(saveDocument({ ...document, deleted: true })).then(form.leave)}
           onDeleted={() => navigation.popTo("DocumentsScreen", { projectId })}
         />
       )}
-      {draft.leaveDialog}
+      {form.leaveDialog}
     </Page>
   );
 }

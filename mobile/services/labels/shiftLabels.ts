@@ -5,7 +5,7 @@ import { dayLabel, timeLabel } from "./dateLabels";
 import { BLANK } from "./pinLabels";
 
 // A date and time without a zone is read in the phone's own, and so is shown just as it is written.
-export function shiftDayLabel(day: string): string {
+function shiftDayLabel(day: string): string {
   return dayLabel(`${day}T12:00:00`);
 }
 
