@@ -35,6 +35,8 @@ export interface AppOptions {
 
 const LARGEST_BODY_BYTES = 64 * 1024;
 const LARGEST_FRAME_BYTES = 128 * 1024;
+// Most pulls bring one reading and its alert, which are too small to be worth the time.
+const SMALLEST_ZIPPED_BYTES = 2048;
 // Without progress, not in all: a plan sheet on a weak link takes many minutes.
 const LONGEST_STALL_MS = 120_000;
 
@@ -69,7 +71,11 @@ export async function buildApp({
     reply.headers({ "cache-control": "no-store", "x-content-type-options": "nosniff" });
   });
   answerErrorsWithRefusals(app);
-  await app.register(compress, { encodings: ["gzip"], requestEncodings: ["gzip"] });
+  await app.register(compress, {
+    encodings: ["gzip"],
+    requestEncodings: ["gzip"],
+    threshold: SMALLEST_ZIPPED_BYTES,
+  });
   await app.register(multipart);
   await app.register(rateLimit, { global: false });
   await app.register(websocket, { options: { maxPayload: LARGEST_FRAME_BYTES } });

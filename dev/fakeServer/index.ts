@@ -4,6 +4,7 @@ import {
   codeSignIn,
   domainOf,
   limits,
+  packPage,
   passwordSignIn,
   pullRequest,
   pushRequest,
@@ -81,7 +82,7 @@ export async function startFakeServer(directory: Directory, password: string): P
     records.push(userOf(request), pushRequest.parse(request.body)),
   );
   app.get("/sync/pull", async (request) =>
-    records.pull(userOf(request), pullRequest.parse(request.query)),
+    packPage(records.pull(userOf(request), pullRequest.parse(request.query))),
   );
 
   return {

@@ -29,7 +29,7 @@ export function keepInSync(session: Session, device: Device, token: string): Sto
   }
 
   function handleFrame(frame: ServerFrame): void {
-    if (frame.type === "nudge") void worker.sync();
+    if (frame.type === "nudge") void worker.answerNudge(frame.offer);
     if (frame.type === "message.new") storeEarly("message", frame.message);
   }
 

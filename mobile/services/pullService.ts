@@ -1,5 +1,13 @@
-import { entities, type Envelope, type PullPage } from "@tackline/rules";
-import { NoSignalError } from "./api";
+import {
+  entities,
+  pagesAfter,
+  unpackPage,
+  type Envelope,
+  type Offer,
+  type PackedPage,
+  type PullPage,
+} from "@tackline/rules";
+import { NoSignalError, type Api } from "./api";
 import type { Sql } from "./database";
 import { putDirectory } from "./directoryService";
 import type { Topic } from "./events";
@@ -15,6 +23,9 @@ import { recoverFromRestore } from "./restoreService";
 import { getSetting, setSetting } from "./settingService";
 import type { SyncContext } from "./syncWorker";
 import { retryFailedUploads } from "./uploadQueueService";
+
+// Short, so that the phone soon has something to store and to show.
+const FIRST_PAGE = 1250;
 
 interface StoredPage {
   topics: Topic[];
@@ -80,19 +91,41 @@ async function storePage(
   return { topics, shouldPush: page.restored || hasRetries };
 }
 
+/** True if there is now more to push. */
+async function takePage(context: SyncContext, page: PullPage): Promise<boolean> {
+  const { topics, shouldPush } = await context.database.transaction((sql) =>
+    storePage(context, sql, page),
+  );
+  if (topics.length > 0) context.events.emit({ type: "changed", topics });
+  return shouldPush;
+}
+
+async function fetchPage(api: Api, since: string, limit: number): Promise<PullPage> {
+  const page = await api.get<PackedPage>("/sync/pull", { since, limit });
+  if (typeof page.since !== "string") throw new NoSignalError("Not a reply to a pull");
+  return unpackPage(page);
+}
+
 /** Pulls to the end, storing each page with its cursor. True if there is now more to push. */
 export async function pullChanges(context: SyncContext, limit: number): Promise<boolean> {
-  const { api, database, events } = context;
+  const { api, database } = context;
   let shouldPush = false;
-  let page: PullPage;
-  do {
-    const since = (await getSetting(database, "since")) ?? "";
-    page = await api.get<PullPage>("/sync/pull", { since, limit });
-    if (typeof page.since !== "string") throw new NoSignalError("Not a reply to a pull");
+  const since = (await getSetting(database, "since")) ?? "";
+  let coming: Promise<PullPage> | null = fetchPage(api, since, Math.min(limit, FIRST_PAGE));
+  while (coming) {
+    const page: PullPage = await coming;
+    // The next page travels while this one is stored. If it fails, that is seen in its turn.
+    coming = page.more ? fetchPage(api, page.since, limit) : null;
+    coming?.catch(() => undefined);
 
-    const stored = await database.transaction((sql) => storePage(context, sql, page));
-    if (stored.topics.length > 0) events.emit({ type: "changed", topics: stored.topics });
-    shouldPush ||= stored.shouldPush;
-  } while (page.more);
+    if (await takePage(context, page)) shouldPush = true;
+  }
   return shouldPush;
+}
+
+/** Stores the pages that came with nudges. True if that leaves nothing to pull or to push. */
+export async function takeOffers(context: SyncContext, offers: Offer[]): Promise<boolean> {
+  const pages = pagesAfter((await getSetting(context.database, "since")) ?? "", offers);
+  for (const page of pages ?? []) if (await takePage(context, page)) return false;
+  return pages !== null;
 }

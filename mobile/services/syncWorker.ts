@@ -1,11 +1,11 @@
-import { limits, RefusalError } from "@tackline/rules";
+import { limits, RefusalError, type Offer } from "@tackline/rules";
 import type { Clock } from "../types/device";
 import type { SocketClient } from "../types/notifications";
 import { NoSignalError, TimeoutError, type Api } from "./api";
 import type { Database } from "./database";
 import type { Events } from "./events";
 import type { MediaFolder } from "./mediaFolder";
-import { pullChanges } from "./pullService";
+import { pullChanges, takeOffers } from "./pullService";
 import { pushOutbox } from "./pushService";
 import { createRetryLoop } from "./retryLoop";
 
@@ -24,6 +24,8 @@ export interface SyncWorker {
   sync(): Promise<boolean>;
   /** The same, with the backoff started over. */
   syncAfresh(): Promise<boolean>;
+  /** Syncs, unless the page that came with the nudge is all that the phone lacks. */
+  answerNudge(offer: Offer | undefined): Promise<boolean>;
   stop(): void;
 }
 
@@ -41,6 +43,9 @@ export function createSyncWorker(context: SyncContext): SyncWorker {
   const { clock, events } = context;
   // The share of a full batch or page that the link is trusted with.
   let share = 1;
+  // An offer can be older than a push, so none is taken until a pull has followed that push.
+  let needsFullRound = true;
+  const offers: Offer[] = [];
 
   function pull(): Promise<boolean> {
     return pullChanges(context, Math.ceil(limits.pullRecords * share));
@@ -59,6 +64,10 @@ export function createSyncWorker(context: SyncContext): SyncWorker {
   const loop = createRetryLoop(clock, {
     repeatMs: POLL_MS,
     async work() {
+      const offered = offers.splice(0);
+      if (!needsFullRound && offered.length > 0 && (await takeOffers(context, offered))) return;
+
+      needsFullRound = false;
       events.emit({ type: "sync", status: { state: "syncing" } });
       do {
         await push();
@@ -69,6 +78,7 @@ export function createSyncWorker(context: SyncContext): SyncWorker {
       events.emit({ type: "sync", status: { state: "synced", at: clock.now() } });
     },
     onFailure(error, nextTryAt) {
+      needsFullRound = true;
       if (isTooMuchAtOnce(error)) share = Math.max(share / 8, 1 / limits.pullRecords);
       events.emit({
         type: "sync",
@@ -77,5 +87,19 @@ export function createSyncWorker(context: SyncContext): SyncWorker {
     },
   });
 
-  return { sync: loop.run, syncAfresh: loop.runAfresh, stop: loop.stop };
+  function inFull(run: () => Promise<boolean>): Promise<boolean> {
+    needsFullRound = true;
+    return run();
+  }
+
+  return {
+    sync: () => inFull(loop.run),
+    syncAfresh: () => inFull(loop.runAfresh),
+    answerNudge(offer) {
+      if (!offer) return inFull(loop.run);
+      offers.push(offer);
+      return loop.run();
+    },
+    stop: loop.stop,
+  };
 }

@@ -70,12 +70,10 @@ export function readPush(request: PushRequest, now: number): ReadItem[] {
     if (!payload.success) return unreadable(sent, payload.error);
 
     const correctionMs = resent ? 0 : clockErrorMs;
-    const record = {
-      ...payload.data,
-      revision: sent.id,
-      createdAt: corrected(payload.data.createdAt, correctionMs, now),
-      updatedAt: corrected(payload.data.updatedAt, correctionMs, now),
-    };
+    const record = payload.data;
+    record.revision = sent.id;
+    record.createdAt = corrected(record.createdAt, correctionMs, now);
+    record.updatedAt = corrected(record.updatedAt, correctionMs, now);
     return { id: sent.id, entity, op, record, resent };
   });
 }

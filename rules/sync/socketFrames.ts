@@ -1,6 +1,7 @@
 import * as z from "zod";
 import type { Alert } from "../records/alert";
 import type { Message } from "../records/message";
+import type { Offer } from "./offers";
 import type { PushResult } from "./wire";
 
 export const HEARTBEAT_MS = 20_000;
@@ -19,10 +20,10 @@ export const phoneFrame = z.discriminatedUnion("type", [
 
 export type PhoneFrame = z.infer<typeof phoneFrame>;
 
-/** A nudge says only that there is something to pull. */
+/** A nudge says that there is something to pull. */
 export type ServerFrame =
   | { type: "pong" }
-  | { type: "nudge" }
+  | { type: "nudge"; offer?: Offer }
   | { type: "message.ack"; result: PushResult }
   | { type: "message.new"; message: Message }
   | { type: "alert.new"; alert: Alert };

@@ -5,6 +5,9 @@ import type { Envelope } from "../records/envelope";
 import type { Entity, Records } from "../records/kinds";
 import type { Refusal } from "../refusals";
 
+export * from "./offers";
+export * from "./packedPage";
+
 export const operations = ["create", "update", "delete"] as const;
 export type Operation = (typeof operations)[number];
 

@@ -1,5 +1,6 @@
-import { entities, type Entity, type Envelope, type PastVersion } from "@tackline/rules";
-import type { Sql } from "./pool";
+import { entities, type Entity, type Envelope } from "@tackline/rules";
+import type { Pool } from "pg";
+import { gathered } from "./gather";
 import { recordTables } from "./recordTables";
 import { recordJson } from "./tableSql";
 
@@ -10,29 +11,46 @@ export interface ChangeRange {
   to: number;
 }
 
-export type Changes = Record<Entity, Envelope[] | null> & { history: PastVersion[] | null };
+export interface Change {
+  entity: Entity;
+  record: Envelope;
+  /** Null for a current version. */
+  lost: boolean | null;
+  /** Null for every member of the project. */
+  audience: string[] | null;
+}
 
-const VISIBLE_IN_RANGE =
-  "project_id = $1 AND seq > $2 AND seq <= $3 AND (audience IS NULL OR $4 = ANY(audience))";
+const IN_RANGE = "project_id = $1 AND seq > $2 AND seq <= $3";
 
 function changedRecords(entity: Entity): string {
   const table = recordTables[entity];
-  return `(SELECT json_agg(${recordJson(table)}) FROM ${table.name} WHERE ${VISIBLE_IN_RANGE}) AS "${entity}"`;
+  return `SELECT '${entity}', ${recordJson(table)}, NULL, to_json(audience) FROM ${table.name} WHERE ${IN_RANGE}`;
 }
 
 const SQL = {
-  inRange: `
-    SELECT ${entities.map(changedRecords).join(", ")}, (
-      SELECT json_agg(json_build_object('entity', entity, 'record', record, 'lost', lost))
-      FROM history WHERE ${VISIBLE_IN_RANGE}
-    ) AS history`,
+  inRange: [
+    `SELECT entity, record, lost, to_json(audience) AS audience FROM history WHERE ${IN_RANGE}`,
+    ...entities.map(changedRecords),
+  ].join(" UNION ALL "),
 };
 
+async function readRange(pool: Pool, { projectId, from, to }: ChangeRange): Promise<Change[]> {
+  return (await pool.query({ name: "changes", text: SQL.inRange }, [projectId, from, to])).rows;
+}
+
+const readRangeOnce = gathered((pool, ranges: ChangeRange[]) => {
+  const reads: Record<string, Promise<Change[]>> = {};
+  return Promise.all(
+    ranges.map((range) => (reads[JSON.stringify(range)] ??= readRange(pool, range))),
+  );
+});
+
+/** Those that this member of the project may see. */
 export async function findChanges(
-  sql: Sql,
+  pool: Pool,
   userId: string,
-  { projectId, from, to }: ChangeRange,
-): Promise<Changes> {
-  return (await sql.query({ name: "changes", text: SQL.inRange }, [projectId, from, to, userId]))
-    .rows[0];
+  range: ChangeRange,
+): Promise<Change[]> {
+  const changes = await readRangeOnce(pool, range);
+  return changes.filter(({ audience }) => audience?.includes(userId) ?? true);
 }

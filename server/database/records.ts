@@ -7,7 +7,7 @@ import { ENVELOPE_FIELDS, recordJson, upsertRows } from "./tableSql";
 export type Sequenced<T> = T & { seq: number };
 
 /** A null audience is every member of the project. */
-export type StoredRecord = Sequenced<Envelope> & { audience: string[] | null };
+export type StoredRecord = Sequenced<{ record: Envelope; audience: string[] | null }>;
 
 /** A record, and how one user stands to its project. */
 export interface RecordStanding {
@@ -52,14 +52,16 @@ export async function storeRecords(
   records: StoredRecord[],
 ): Promise<void> {
   const { name, fields, details = [] } = recordTables[entity];
-  const rows: Record<string, unknown>[] = records;
+  const rows: Record<string, unknown>[] = records.map(({ record, ...place }) =>
+    Object.assign({}, record, place),
+  );
   const allFields = new Set([...ENVELOPE_FIELDS, "seq", "audience", ...fields]);
   await upsertRows(sql, { name, fields: [...allFields] }, ["id"], rows);
 
   for (const detail of details) {
     const detailRows = rows.flatMap((row) => {
       const value = row[detail.field];
-      return value ? [{ ...value, [detail.ownerKey]: row.id }] : [];
+      return value ? [{ [detail.ownerKey]: row.id, ...value }] : [];
     });
     await upsertRows(
       sql,

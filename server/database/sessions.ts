@@ -1,15 +1,14 @@
 import type { User } from "@tackline/rules";
+import { gathered } from "./gather";
 import type { Sql } from "./pool";
 import { USER_COLUMNS } from "./users";
 
 const SQL = {
   insert: "INSERT INTO sessions (token_hash, user_id) VALUES ($1, $2)",
-  user: `
-    SELECT ${USER_COLUMNS} FROM sessions JOIN users ON users.id = sessions.user_id
-    WHERE token_hash = $1 AND users.active`,
-  stillValid: `
-    SELECT token_hash FROM sessions JOIN users ON users.id = sessions.user_id
-    WHERE token_hash = ANY($1) AND users.active`,
+  // The subquery hides the list's length, for each of which PostgreSQL would plan anew.
+  users: `
+    SELECT token_hash, ${USER_COLUMNS} FROM sessions JOIN users ON users.id = sessions.user_id
+    WHERE token_hash = ANY((SELECT $1::text[])::text[]) AND users.active`,
   remove: "DELETE FROM sessions WHERE token_hash = $1",
   removeOfUser: "DELETE FROM sessions WHERE user_id = $1",
 };
@@ -18,14 +17,19 @@ export async function insertSession(sql: Sql, tokenHash: string, userId: string)
   await sql.query(SQL.insert, [tokenHash, userId]);
 }
 
-export async function findSessionUser(sql: Sql, tokenHash: string): Promise<User | undefined> {
-  return (await sql.query<User>({ name: "session user", text: SQL.user }, [tokenHash])).rows[0];
+/** By token hash, without the sessions that have ended. */
+export async function findSessionUsers(
+  sql: Sql,
+  tokenHashes: string[],
+): Promise<Map<string, User>> {
+  const { rows } = await sql.query({ name: "session users", text: SQL.users }, [tokenHashes]);
+  return new Map(rows.map(({ token_hash, ...user }) => [token_hash, user]));
 }
 
-export async function filterValidSessions(sql: Sql, tokenHashes: string[]): Promise<Set<string>> {
-  const { rows } = await sql.query(SQL.stillValid, [tokenHashes]);
-  return new Set(rows.map((row) => row.token_hash));
-}
+export const findSessionUser = gathered(async (pool, tokenHashes: string[]) => {
+  const users = await findSessionUsers(pool, tokenHashes);
+  return tokenHashes.map((tokenHash) => users.get(tokenHash));
+});
 
 export async function deleteSession(sql: Sql, tokenHash: string): Promise<void> {
   await sql.query(SQL.remove, [tokenHash]);

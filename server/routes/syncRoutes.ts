@@ -1,4 +1,4 @@
-import { limits, pullRequest, pushRequest } from "@tackline/rules";
+import { limits, packPage, pullRequest, pushRequest } from "@tackline/rules";
 import type { FastifyInstance } from "fastify";
 import type { Context } from "../services/context";
 import { pull } from "../services/pullService";
@@ -8,7 +8,7 @@ export function syncRoutes(app: FastifyInstance, context: Context): void {
   app.post("/sync/push", { bodyLimit: limits.bodyBytes }, (request) =>
     push(context, request.session.user, pushRequest.parse(request.body)),
   );
-  app.get("/sync/pull", (request) =>
-    pull(context, request.session.user, pullRequest.parse(request.query)),
+  app.get("/sync/pull", async (request) =>
+    packPage(await pull(context, request.session.user, pullRequest.parse(request.query))),
   );
 }

@@ -56,7 +56,7 @@ export async function storeChanges(
     await storeRecords(
       sql,
       entity,
-      ofKind.map(({ record, audience }) => ({ ...record, audience, seq: ++seq })),
+      ofKind.map(({ record, audience }) => ({ record, audience, seq: ++seq })),
     );
   }
   await advanceCounter(sql, project.id, seq);

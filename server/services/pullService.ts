@@ -1,11 +1,11 @@
 import {
-  entities,
   type Directory,
+  type Envelope,
   type PullPage,
   type PullRequest,
   type User,
 } from "@tackline/rules";
-import { findChanges, type ChangeRange, type Changes } from "../database/changes";
+import { findChanges, type Change, type ChangeRange } from "../database/changes";
 import { getCompany } from "../database/companies";
 import { getHeads, type Heads, type ProjectHead } from "../database/counters";
 import { listLostProjectIds } from "../database/members";
@@ -53,11 +53,20 @@ function planPage(projects: ProjectHead[], cursor: Cursor | null, limit: number)
   return plan;
 }
 
-function recordsOf(changes: Changes[]): PullPage["records"] {
-  const byEntity = entities.map(
-    (entity) => [entity, changes.flatMap((change) => change[entity] ?? [])] as const,
-  );
-  return Object.fromEntries(byEntity.filter(([, records]) => records.length > 0));
+function sortOut(changes: Change[]): Pick<PullPage, "records" | "history"> {
+  const records: Record<string, Envelope[]> = {};
+  const history: PullPage["history"] = [];
+  for (const { entity, record, lost } of changes) {
+    if (lost === null) (records[entity] ??= []).push(record);
+    else history.push({ entity, record, lost });
+  }
+  return { records, history };
+}
+
+/** The cursor of a phone that has pulled all there is. */
+export async function latestCursor({ pool }: Context, user: User): Promise<string> {
+  const { epoch, directoryVersion, projects } = await getHeads(pool, user);
+  return encodeCursor({ epoch, directoryVersion, seqs: planPage(projects, null, Infinity).seqs });
 }
 
 export async function pull(
@@ -81,7 +90,6 @@ export async function pull(
     more,
     restored: since !== "" && cursor === null,
     directory,
-    records: recordsOf(changes),
-    history: changes.flatMap((change) => change.history ?? []),
+    ...sortOut(changes.flat()),
   };
 }

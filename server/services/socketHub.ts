@@ -2,13 +2,15 @@ import type { WebSocket } from "@fastify/websocket";
 import { SIGNED_OUT_CLOSE_CODE, type ServerFrame, type SignedIn } from "@tackline/rules";
 import type { EventBus, ServerEvent } from "../database/events";
 import { findAddressedMessages } from "../database/messages";
-import { filterValidSessions } from "../database/sessions";
+import { findSessionUsers } from "../database/sessions";
 import type { Context } from "./context";
+import { createNudger, type Nudger } from "./nudgeService";
 import { hashToken } from "./secrets";
 
 interface Connection extends SignedIn {
   socket: WebSocket;
   tokenHash: string;
+  nudger: Nudger;
 }
 
 /** The sockets of this process. Events reach them from every process, through PostgreSQL. */
@@ -21,7 +23,8 @@ function broadcast(connections: Connection[], frame: ServerFrame): void {
   for (const { socket } of connections) socket.send(text);
 }
 
-export function createSocketHub({ pool, pushGateway, log }: Context, events: EventBus): SocketHub {
+export function createSocketHub(context: Context, events: EventBus): SocketHub {
+  const { pool, pushGateway, log } = context;
   const open = new Set<Connection>();
   let earlierMessages = Promise.resolve();
 
@@ -33,7 +36,7 @@ export function createSocketHub({ pool, pushGateway, log }: Context, events: Eve
   async function closeSignedOut(connections: Connection[]): Promise<void> {
     if (connections.length === 0) return;
     const tokenHashes = connections.map(({ tokenHash }) => tokenHash);
-    const valid = await filterValidSessions(pool, tokenHashes).catch(() => null);
+    const valid = await findSessionUsers(pool, tokenHashes).catch(() => null);
     for (const { socket, tokenHash } of connections) {
       // Unchecked, a socket is closed plainly, and the phone is checked as it connects again.
       if (!valid) socket.close();
@@ -43,7 +46,7 @@ export function createSocketHub({ pool, pushGateway, log }: Context, events: Eve
 
   async function checkAndNudge(connections: Connection[]): Promise<void> {
     await closeSignedOut(connections);
-    broadcast(connections, { type: "nudge" });
+    for (const { nudger } of connections) nudger.startOver();
   }
 
   async function deliverMessages(ids: string[]): Promise<void> {
@@ -59,7 +62,7 @@ export function createSocketHub({ pool, pushGateway, log }: Context, events: Eve
 
   function handleEvent(event: ServerEvent): void {
     if (event.type === "nudge") {
-      broadcast(connectionsOf(event.userIds), { type: "nudge" });
+      for (const { nudger } of connectionsOf(event.userIds)) nudger.offer();
     } else if (event.type === "messages") {
       earlierMessages = earlierMessages.then(() => deliverMessages(event.ids));
     } else if (event.type === "access") {
@@ -70,7 +73,8 @@ export function createSocketHub({ pool, pushGateway, log }: Context, events: Eve
   }
 
   function add(socket: WebSocket, session: SignedIn): void {
-    const connection = { ...session, socket, tokenHash: hashToken(session.token) };
+    const nudger = createNudger(context, session.token, (text) => socket.send(text));
+    const connection = { socket, nudger, tokenHash: hashToken(session.token), ...session };
     const unregister = pushGateway.register(session.token, session.user.id);
     open.add(connection);
     socket.on("close", () => {

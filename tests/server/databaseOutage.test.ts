@@ -35,7 +35,7 @@ test("an open socket is nudged after an outage, and hears messages again", async
   const socket = await openSocket(job.foreman);
   await job.crew.push(sample(job, "message", { text: "Before" }));
   await socket.hear("message.new");
-  const nudgesBefore = socket.heard("nudge").length;
+  const nudgesBefore = (await socket.hear("nudge")).length;
 
   await duringOutage();
   await socket.hear("nudge", nudgesBefore + 1);

@@ -104,12 +104,14 @@ describe("a direct message", () => {
     const bystander = await openSocket(job.admin);
     await job.crew.push(sample(job, "message", { text: "First" }));
     await bystander.hear("message.new");
-    const nudgesBefore = bystander.heard("nudge").length;
+    const nudgesBefore = (await bystander.hear("nudge")).length;
 
     await sendDirectThenToAll(job);
 
     expect(textsOf(await bystander.hear("message.new", 2))).toEqual(["First", "To all"]);
-    expect(bystander.heard("nudge")).toHaveLength(nudgesBefore + 1);
+    expect((await bystander.hear("nudge", nudgesBefore + 1)).slice(nudgesBefore)).toMatchObject([
+      { offer: { page: { records: { message: [{ text: "To all" }] } } } },
+    ]);
   });
 });
 

@@ -1,3 +1,4 @@
+import { unpackPage } from "@tackline/rules";
 import { startSession } from "../../server/services/sessionService";
 
 async function replyOf(response) {
@@ -42,9 +43,11 @@ export function httpClient(url, token) {
     /** Resolves to the items' results. */
     push: async (...items) =>
       (await call("POST", "/sync/push", { sentAt: new Date().toISOString(), items })).body.results,
-    /** Resolves to the page. */
-    pull: async (query = {}) =>
-      (await call("GET", `/sync/pull?${new URLSearchParams(query)}`)).body,
+    /** Resolves to the page, or to the refusal. */
+    async pull(query = {}) {
+      const { status, body } = await call("GET", `/sync/pull?${new URLSearchParams(query)}`);
+      return status === 200 ? unpackPage(body) : body;
+    },
   };
 }
 
