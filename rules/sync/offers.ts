@@ -1,3 +1,4 @@
+import { hasReached } from "./cursor";
 import { unpackPage, type PackedPage } from "./packedPage";
 import type { PullPage } from "./wire";
 
@@ -12,9 +13,10 @@ export function pagesAfter(since: string, offers: Offer[]): PullPage[] | null {
   const pages: PullPage[] = [];
   let cursor = since;
   for (const offer of offers) {
-    if (offer.since !== cursor) continue;
+    if (hasReached(cursor, offer.page.since)) continue;
+    if (!hasReached(cursor, offer.since) || !hasReached(offer.page.since, cursor)) return null;
     pages.push(unpackPage(offer.page));
     cursor = offer.page.since;
   }
-  return cursor === offers.at(-1)?.page.since ? pages : null;
+  return pages;
 }

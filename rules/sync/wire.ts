@@ -5,6 +5,7 @@ import type { Envelope } from "../records/envelope";
 import type { Entity, Records } from "../records/kinds";
 import type { Refusal } from "../refusals";
 
+export * from "./cursor";
 export * from "./offers";
 export * from "./packedPage";
 

@@ -1,4 +1,7 @@
 import {
+  decodeCursor,
+  encodeCursor,
+  type Cursor,
   type Directory,
   type Envelope,
   type PullPage,
@@ -13,7 +16,6 @@ import type { Sql } from "../database/pool";
 import { listProjectsOfMember } from "../database/projects";
 import { listUsers } from "../database/users";
 import type { Context } from "./context";
-import { decodeCursor, encodeCursor, type Cursor } from "./cursor";
 
 interface PagePlan {
   ranges: ChangeRange[];

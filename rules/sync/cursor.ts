@@ -19,3 +19,14 @@ export function decodeCursor(since: string): Cursor | null {
   const seqs = projects.map((project) => project.split(".").map(Number) as [number, number]);
   return { epoch, directoryVersion: Number(directoryVersion), seqs: new Map(seqs) };
 }
+
+/** Whether whoever has pulled to `since` has all that `other` stands for. In doubt, no. */
+export function hasReached(since: string, other: string): boolean {
+  const [ours, theirs] = [decodeCursor(since), decodeCursor(other)];
+  if (!ours || !theirs) return false;
+  return (
+    ours.epoch === theirs.epoch &&
+    ours.directoryVersion === theirs.directoryVersion &&
+    [...theirs.seqs].every(([shortId, seq]) => (ours.seqs.get(shortId) ?? 0) >= seq)
+  );
+}
