@@ -18,6 +18,8 @@ interface Props {
   onDismiss(): void;
 }
 
+const WIDEST = 460;
+
 /** Open for as long as it is rendered. */
 export function AppDialog({
   title,
@@ -30,7 +32,10 @@ export function AppDialog({
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
-  const maxHeight = useWindowDimensions().height - top - bottom - keyboardHeight - space.loose;
+  const screen = useWindowDimensions();
+  // Paper paints a `maxWidth` wrongly on iOS.
+  const width = Math.min(screen.width - space.loose, WIDEST);
+  const maxHeight = screen.height - top - bottom - keyboardHeight - space.loose;
   return (
     <Portal>
       {/* Paper's Dialog would name its backdrop to screen readers in English. */}
@@ -38,7 +43,7 @@ export function AppDialog({
         visible
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t("common.close")}
-        contentContainerStyle={[styles.dialog, { marginBottom: keyboardHeight }]}
+        contentContainerStyle={[styles.dialog, { width, marginBottom: keyboardHeight }]}
       >
         <View role="dialog" aria-label={title} style={{ maxHeight }}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -67,8 +72,6 @@ export function AppDialog({
 
 const styles = StyleSheet.create({
   dialog: {
-    width: "92%",
-    maxWidth: 460,
     alignSelf: "center",
     backgroundColor: palette.surface,
     borderRadius: corners.dialog,

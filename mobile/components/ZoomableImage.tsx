@@ -70,8 +70,7 @@ export function ZoomableImage({ uri, label, onError }: Props): ReactNode {
             accessibilityLabel={label}
             contentFit="contain"
             cachePolicy="none"
-            allowDownscaling={false}
-            style={commonStyles.fill}
+            style={styles.image}
             onError={onError}
           />
         </Animated.View>
@@ -81,5 +80,7 @@ export function ZoomableImage({ uri, label, onError }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // A picture is decoded at the size of its view. Twice the frame keeps it sharp when zoomed.
+  image: { position: "absolute", inset: "-50%", transform: [{ scale: 0.5 }] },
   frame: { flex: 1, overflow: "hidden", backgroundColor: palette.ink },
 });

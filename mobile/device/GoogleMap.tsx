@@ -1,76 +1,14 @@
-import type { LatLon } from "@tackline/rules";
-import { useEffect, useImperativeHandle, useRef, useState, type ReactNode } from "react";
-import { Platform, StyleSheet } from "react-native";
-import MapView, {
-  Marker,
-  Polyline,
-  type LatLng,
-  type Region as NativeRegion,
-} from "react-native-maps";
-import { MarkerFace } from "../components/MarkerFace";
-import { pinImageOf } from "../constants/pinImages";
-import type { MapMarker, MapViewProps, Region } from "../types/map";
+import { useImperativeHandle, useRef, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import MapView, { Polyline, type Region as NativeRegion } from "react-native-maps";
+import type { MapViewProps, Region } from "../types/map";
+import { GoogleMarker } from "./GoogleMarker";
+import { toLatLng, toLatLon } from "./latLng";
 
-const MIDDLE = { x: 0.5, y: 0.5 };
-// Android ignores `icon`. On iOS, `image` is a view, which would need tracking.
-const PICTURE_PROP = Platform.OS === "ios" ? "icon" : "image";
 const MOVE_MS = 300;
-const DRAWING_MS = 500;
-const LAYERS: Record<MapMarker["kind"], number> = {
-  station: 1,
-  vertex: 2,
-  user: 2,
-  cluster: 3,
-  pin: 4,
-};
-
-function toLatLng({ lat, lon }: LatLon): LatLng {
-  return { latitude: lat, longitude: lon };
-}
-
-function toLatLon({ latitude, longitude }: LatLng): LatLon {
-  return { lat: latitude, lon: longitude };
-}
 
 function toNativeRegion(region: Region): NativeRegion {
   return { ...toLatLng(region), latitudeDelta: region.latSpan, longitudeDelta: region.lonSpan };
-}
-
-function GoogleMarker({
-  marker,
-  onMarkerPress,
-  onPinDrop,
-}: { marker: MapMarker } & Pick<MapViewProps, "onMarkerPress" | "onPinDrop">): ReactNode {
-  // A marker that tracks its view is redrawn on every frame, so it does that only until first drawn.
-  const [isDrawing, setDrawing] = useState(marker.kind !== "pin");
-  useEffect(() => {
-    const timer = setTimeout(() => setDrawing(false), DRAWING_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  const common = {
-    coordinate: toLatLng(marker.point),
-    anchor: MIDDLE,
-    zIndex: LAYERS[marker.kind],
-    accessibilityLabel: marker.label,
-    tracksViewChanges: isDrawing,
-    stopPropagation: true,
-    onPress: () => onMarkerPress?.(marker),
-  };
-  if (marker.kind !== "pin")
-    return (
-      <Marker {...common}>
-        <MarkerFace marker={marker} />
-      </Marker>
-    );
-  return (
-    <Marker
-      {...common}
-      {...{ [PICTURE_PROP]: pinImageOf(marker) }}
-      draggable={marker.isDraggable}
-      onDragEnd={({ nativeEvent }) => onPinDrop?.(marker, toLatLon(nativeEvent.coordinate))}
-    />
-  );
 }
 
 export function GoogleMap({

@@ -1,5 +1,6 @@
 import {
   AudioModule,
+  getRecordingPermissionsAsync,
   RecordingPresets,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
@@ -7,6 +8,7 @@ import {
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { Platform } from "react-native";
 import type { Audio, Recording } from "../types/media";
+import { ensurePermission } from "./permission";
 import { playAudio } from "./playAudio";
 
 const { ios, android, extension, sampleRate } = RecordingPresets.HIGH_QUALITY;
@@ -55,7 +57,8 @@ async function record(): Promise<Recording> {
 }
 
 export const audio: Audio = {
-  askMicrophonePermission: async () => (await requestRecordingPermissionsAsync()).granted,
+  askMicrophonePermission: () =>
+    ensurePermission(getRecordingPermissionsAsync, requestRecordingPermissionsAsync),
   record,
   play: playAudio,
 };

@@ -9,6 +9,7 @@ function problemOn({ error, hasSignal = true, isOnDevice = true, granted = true 
   Object.assign(recognizer, {
     isRecognitionAvailable: () => true,
     supportsOnDeviceRecognition: () => isOnDevice,
+    getPermissionsAsync: async () => ({ granted: false }),
     requestPermissionsAsync: async () => ({ granted }),
     addListener(event, listener) {
       listeners[event] = listener;

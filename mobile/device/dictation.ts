@@ -1,5 +1,6 @@
 import { ExpoSpeechRecognitionModule as recognizer } from "expo-speech-recognition";
 import type { Dictation, DictationProblem } from "../types/media";
+import { ensurePermission } from "./permission";
 
 // Silence, or a call coming in, ends a dictation and says nothing against the next one.
 const HARMLESS_ERRORS = ["aborted", "interrupted", "no-speech", "speech-timeout"];
@@ -7,7 +8,11 @@ const HARMLESS_ERRORS = ["aborted", "interrupted", "no-speech", "speech-timeout"
 async function problemBeforeStart(hasSignal: boolean): Promise<DictationProblem | null> {
   if (!recognizer.isRecognitionAvailable()) return "unavailable";
   if (!hasSignal && !recognizer.supportsOnDeviceRecognition()) return "unavailable";
-  return (await recognizer.requestPermissionsAsync()).granted ? null : "denied";
+  const isAllowed = await ensurePermission(
+    () => recognizer.getPermissionsAsync(),
+    () => recognizer.requestPermissionsAsync(),
+  );
+  return isAllowed ? null : "denied";
 }
 
 export const dictation: Dictation = {

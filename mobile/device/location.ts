@@ -1,5 +1,6 @@
 import * as ExpoLocation from "expo-location";
 import type { Location } from "../types/device";
+import { ensurePermission } from "./permission";
 
 // The default accuracy is about 100 m: a whole station out.
 const OPTIONS = {
@@ -9,7 +10,11 @@ const OPTIONS = {
 };
 
 export const location: Location = {
-  askPermission: async () => (await ExpoLocation.requestForegroundPermissionsAsync()).granted,
+  askPermission: () =>
+    ensurePermission(
+      ExpoLocation.getForegroundPermissionsAsync,
+      ExpoLocation.requestForegroundPermissionsAsync,
+    ),
   hasPermission: async () =>
     (await ExpoLocation.getForegroundPermissionsAsync()).granted &&
     ExpoLocation.hasServicesEnabledAsync(),

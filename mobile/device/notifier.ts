@@ -8,6 +8,7 @@ import notifee, {
 import { Platform } from "react-native";
 import { palette } from "../constants/theme";
 import type { Channel, Notifier } from "../types/notifications";
+import { ensurePermission } from "./permission";
 
 const IMPORTANCE: Record<Channel, AndroidImportance> = {
   urgent: AndroidImportance.HIGH,
@@ -20,14 +21,20 @@ function asPlainText(text: string): string {
   return Platform.OS === "android" ? text.replaceAll("&", "&amp;").replaceAll("<", "&lt;") : text;
 }
 
+async function checkPermission(): Promise<{ granted: boolean }> {
+  const { authorizationStatus } = await notifee.getNotificationSettings();
+  return { granted: authorizationStatus >= AuthorizationStatus.AUTHORIZED };
+}
+
 export const notifier: Notifier = {
   async askPermission() {
-    await notifee.requestPermission();
+    await ensurePermission(checkPermission, () =>
+      notifee.requestPermission().then(checkPermission),
+    );
   },
 
   async show({ id, title, body, channel, channelName, link }) {
-    const { authorizationStatus } = await notifee.getNotificationSettings();
-    if (authorizationStatus < AuthorizationStatus.AUTHORIZED) return false;
+    if (!(await checkPermission()).granted) return false;
 
     const isQuiet = channel === "quiet";
     // Notifee refuses a `sound` that is present and undefined.

@@ -3,10 +3,12 @@ import { File } from "expo-file-system";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import type { Pictures } from "../types/media";
 import { readExif } from "./exif";
+import { ensurePermission } from "./permission";
 import { shrink } from "./shrink";
 
 export const pictures: Pictures = {
-  askCameraPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
+  askCameraPermission: () =>
+    ensurePermission(Camera.getCameraPermissionsAsync, Camera.requestCameraPermissionsAsync),
   hasCameraPermission: async () => (await Camera.getCameraPermissionsAsync()).granted,
 
   async pickFromLibrary() {

@@ -2,6 +2,9 @@ import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import type { Stop } from "../types/device";
 import type { PlayerListeners } from "../types/media";
 
+// Without these an iPhone plays nothing when set to silent, and only faintly after a dictation.
+const MODE = { playsInSilentMode: true, interruptionMode: "doNotMix" } as const;
+
 export function playAudio(
   uri: string,
   fromSeconds: number,
@@ -18,8 +21,7 @@ export function playAudio(
   );
 
   async function start(): Promise<void> {
-    // Otherwise an iPhone that is set to silent plays nothing.
-    await Promise.all([setAudioModeAsync({ playsInSilentMode: true }), player.seekTo(fromSeconds)]);
+    await Promise.all([setAudioModeAsync(MODE), player.seekTo(fromSeconds)]);
     if (!isStopped) player.play();
   }
 

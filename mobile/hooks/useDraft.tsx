@@ -67,7 +67,7 @@ export function useDraft(content: unknown, isChanged: boolean, stepBack?: () => 
   async function leaveSaved(toast: string): Promise<void> {
     await finish();
     await dispatch(showSaved(toast));
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   const leaveDialog = leaving && (

@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { locked, selectTriesLeft } from "../store/lockSlice";
+import { locked, screensClosed, selectTriesLeft } from "../store/lockSlice";
 import { signOut } from "../store/sessionSlice";
 import { useDevice } from "./useDevice";
 import { useAppDispatch, useAppSelector } from "./useStore";
@@ -25,6 +25,9 @@ export function useLock(): void {
       if (awayMs > LOCK_AFTER_MS || awayMs < 0) dispatch(locked());
     });
   }, [clock, dispatch, lifecycle]);
+
+  // Android can destroy the screens and keep the store. Coming back from that is a cold start.
+  useEffect(() => () => void dispatch(screensClosed()), [dispatch]);
 
   useEffect(() => {
     if (triesLeft === 0) void dispatch(signOut("lockedOut"));

@@ -1,7 +1,7 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType, ReactElement, ReactNode } from "react";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
@@ -25,22 +25,22 @@ function clearOfTheNotch({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-/** Inside the navigator, where there is a stack to open a link on. */
-function FollowingLinks({ children }: { children: ReactNode }): ReactNode {
+/** Mounted once there is a stack to open a link on. */
+function AlertLinks(): null {
   useAlertLinks();
-  return children;
+  return null;
 }
 
 export function Routes(): ReactNode {
   const { t } = useTranslation();
   const drafts = useAppSelector(selectDrafts);
+  const [isReady, setReady] = useState(false);
   const { notifier } = useDevice();
   useEffect(() => void notifier.askPermission(), [notifier]);
 
   return (
-    <NavigationContainer initialState={stackWithDrafts(drafts)}>
+    <NavigationContainer initialState={stackWithDrafts(drafts)} onReady={() => setReady(true)}>
       <Navigator
-        layout={({ children }) => <FollowingLinks>{children}</FollowingLinks>}
         screenLayout={clearOfTheNotch}
         screenOptions={{ header: (props) => <StackHeader {...props} /> }}
       >
@@ -53,6 +53,7 @@ export function Routes(): ReactNode {
           />
         ))}
       </Navigator>
+      {isReady && <AlertLinks />}
     </NavigationContainer>
   );
 }

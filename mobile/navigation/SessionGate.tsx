@@ -22,7 +22,7 @@ function BehindTheLock(): ReactNode {
   return (
     <View style={commonStyles.fill}>
       {/* Unlock covers the stack and its dialogs without unmounting them, so a form survives. */}
-      <View aria-hidden={lock !== "open"} style={commonStyles.fill}>
+      <View collapsable={false} aria-hidden={lock !== "open"} style={commonStyles.fill}>
         <Portal.Host>{lock !== "closed" && <Routes />}</Portal.Host>
       </View>
       {lock !== "open" && <UnlockScreen />}

@@ -28,10 +28,11 @@ export function useAlertLinks(): void {
     if (tapped.type === "thread")
       return open("ThreadScreen", { projectId, otherId: tapped.otherId });
 
+    // A pin's screen waits for its pin by itself, so it opens at once.
+    const isPin = tapped.kind === "qc_fail" || tapped.kind === "new_pin";
+    if (isPin) open("PinDetailScreen", { projectId, pinId: tapped.refId });
     const isHere = await dispatch(readAlert(tapped));
-    // A pin's screen waits for its pin by itself.
-    if (tapped.kind === "qc_fail" || tapped.kind === "new_pin")
-      return open("PinDetailScreen", { projectId, pinId: tapped.refId });
+    if (isPin) return;
     if (!isHere) return void dispatch(toastShown({ text: t("media.whenOnline"), tone: "error" }));
 
     const thread = await dispatch(findThreadOf(tapped.refId));

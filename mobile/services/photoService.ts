@@ -25,6 +25,8 @@ const SQL = {
   // A photo from a direct thread stays in that thread.
   ofProject: `
     SELECT record FROM photos WHERE project_id = ? AND deleted = 0 AND record ->> 'recipientId' IS NULL
+      AND NOT EXISTS (SELECT 1 FROM pins WHERE id = photos.pin_id AND deleted)
+      AND NOT EXISTS (SELECT 1 FROM notes WHERE id = photos.note_id AND deleted)
     ORDER BY taken_at DESC LIMIT ?`,
   ofOwner:
     "SELECT record FROM photos WHERE (pin_id = ?1 OR note_id = ?1) AND deleted = 0 ORDER BY taken_at",

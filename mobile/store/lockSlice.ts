@@ -29,6 +29,9 @@ export const lockSlice = createSlice({
       ...lock,
       ...payload,
     }),
+    screensClosed(lock) {
+      lock.state = "closed";
+    },
     unlocked(lock) {
       lock.state = "open";
     },
@@ -48,7 +51,7 @@ export const lockSlice = createSlice({
 });
 
 const { lockLoaded, unlocked } = lockSlice.actions;
-export const { locked } = lockSlice.actions;
+export const { locked, screensClosed } = lockSlice.actions;
 export const {
   selectLockState,
   selectHasPasscode,

@@ -56,7 +56,7 @@ export const mapSlice = createSlice({
         Math.abs(crosshair.lon - lon) < lonSpan / PIXELS_ACROSS;
       if (!isThere) state.crosshair = { lat, lon };
     },
-    aimTaken(state, { payload }: PayloadAction<"gps" | "hand">) {
+    aimTaken(state, { payload }: PayloadAction<MapState["aimedBy"]>) {
       state.aimedBy = payload;
     },
     locationAnswered(state, { payload }: PayloadAction<boolean>) {
@@ -135,10 +135,10 @@ export function loadClusters({
 export function takePlace(): Thunk<Place | null> {
   return async (_dispatch, getState, { device }) => {
     const { fix, aimedBy, crosshair, isLocationAllowed } = getState().map;
-    // Someone who taps a tile before the first fix expects the pin where they stand.
-    const awaitsFix = aimedBy !== "hand" && isLocationAllowed !== false && !fix;
-    if (awaitsFix) return crosshair && { ...crosshair, weakFix: { accuracyMetres: null } };
-    if (aimedBy !== "gps" || !fix) return crosshair;
+    if (aimedBy === "hand" || isLocationAllowed === false) return crosshair;
+    // Someone who has not aimed expects the pin where they stand, and the crosshair is elsewhere.
+    if (aimedBy === "nobody" || !fix)
+      return crosshair && { ...crosshair, weakFix: { accuracyMetres: null } };
     const { lat, lon, accuracyMetres } = fix;
     if (isStaleFix(fix, device.clock.now())) return { lat, lon, weakFix: { accuracyMetres: null } };
     return isWeakFix(fix) ? { lat, lon, weakFix: { accuracyMetres } } : { lat, lon };

@@ -15,7 +15,6 @@ import {
 import { savePhotos } from "../services/photoService";
 import { getRecord } from "../services/recordService";
 import { getSetting, setSetting } from "../services/settingService";
-import type { Stop } from "../types/device";
 import type { Capture } from "../types/media";
 import { selectPeople, selectTeammates } from "./directorySlice";
 
@@ -128,12 +127,8 @@ export function markRead({ seq, ...thread }: Thread & { seq: number }): Thunk {
 }
 
 /** Silences a thread's notifications while it is on the screen. */
-export function watchThread(thread: Thread): Thunk<Stop> {
-  return async (_dispatch, _getState, { session }) => {
-    const { announcer } = session();
-    announcer.setOpenThread(thread);
-    return () => announcer.setOpenThread(null);
-  };
+export function watchThread(thread: Thread | null): Thunk {
+  return async (_dispatch, _getState, { session }) => session().announcer.setOpenThread(thread);
 }
 
 export function findThreadOf(messageId: string): Thunk<Thread | null> {

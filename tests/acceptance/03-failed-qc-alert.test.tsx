@@ -1,4 +1,5 @@
 import { act, waitFor } from "@testing-library/react-native";
+import { sendMessage } from "../../mobile/store/messageSlice";
 import { deletePin } from "../../mobile/store/pinSlice";
 import { find, launchApp, openProject, stationedJob, tap, type } from "../support/app";
 import { PASSCODE, signedInPhone } from "../support/phone";
@@ -54,6 +55,22 @@ test("a notification tapped at a cold start opens the pin after Unlock", async (
   await tap(...PASSCODE);
 
   expect(await find("135.5 pcf")).toBeVisible();
+});
+
+test("a message's notification tapped at a cold start opens its thread", async () => {
+  const job = await stationedJob();
+  const { notifier } = job.foremanPhone;
+  const crewPhone = await signedInPhone(job, job.crew);
+  await crewPhone.dispatch(
+    sendMessage({ projectId: job.projectId, otherId: null }, "Roller is down"),
+  );
+  await waitFor(() => expect(notifier.tray()).toHaveLength(1));
+
+  launchApp(job.foremanPhone);
+  act(() => notifier.tap(notifier.tray()[0]));
+  await tap(...PASSCODE);
+
+  expect(await find("Roller is down")).toBeVisible();
 });
 
 test("the alert of a deleted pin says that it was deleted", async () => {

@@ -91,6 +91,17 @@ describe("the Photo tile", () => {
     expect(await find(/^Photo taken/)).toBeVisible();
   });
 
+  test("leaves no photo in the gallery once its pin is deleted", async () => {
+    await open("Photo");
+    await tap("Take photo");
+    await type({ Caption: "Raveling" });
+    await tap("Save photo pin", "Raveling", "Delete", "Delete");
+
+    await tap("Menu", "Photos");
+
+    expect(await find(/^No photos yet/)).toBeVisible();
+  });
+
   test("can put its photo on a new note", async () => {
     await open("Photo");
 

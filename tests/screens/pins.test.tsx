@@ -80,6 +80,15 @@ describe("a pin's detail", () => {
     expect(await find(/Wet density: 145.0 pcf → 146.0 pcf/)).toBeVisible();
   });
 
+  test("saving it unchanged makes no new version", async () => {
+    const { phone, pin } = await openReadingOf("crew");
+
+    await tap("Edit", "Save reading");
+    await find("Edit history");
+
+    expect((await phone.pin(pin.id)).revision).toBe(pin.revision);
+  });
+
   test("a crew member is offered no way to edit or delete another's pin", async () => {
     await openReadingOf("foreman");
 

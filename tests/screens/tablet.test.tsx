@@ -20,6 +20,18 @@ test.each([
   expect(screen.getByTestId("map")).toBeVisible();
 });
 
+test("after a pin is closed, the crosshair follows the user again", async () => {
+  const tablet = await officeTablet(1180, 820);
+  await tablet.saveReading();
+  tablet.switches.set({ gps: { lat: 40.00137254457, lon: -96.7, accuracyMetres: 3 } });
+  await tap("Gauge 14");
+  await find("13+50.00");
+
+  await tap("Close");
+
+  expect(await find("15+00.00")).toBeVisible();
+});
+
 test("notes open beside the map", async () => {
   await officeTablet(1180, 820);
 

@@ -8,8 +8,8 @@ import { ListPage } from "../../components/ListPage";
 import { ListRow } from "../../components/ListRow";
 import { StatusBadge } from "../../components/StatusBadge";
 import { useLoad } from "../../hooks/useLoad";
-import { useRefresh } from "../../hooks/useRefresh";
-import { useAppSelector } from "../../hooks/useStore";
+import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
+import { useTask } from "../../hooks/useTask";
 import { loadCompanyProjects, selectCompanyProjects } from "../../store/adminSlice";
 import { selectCompany, selectPeople } from "../../store/directorySlice";
 import { selectHasSignal } from "../../store/syncSlice";
@@ -25,7 +25,8 @@ export function AdminScreen({ navigation }: ScreenProps<"AdminScreen">): ReactNo
   const hasSignal = useAppSelector(selectHasSignal);
   const projects = useAppSelector(selectCompanyProjects) ?? (hasSignal ? undefined : []);
   const [list, setList] = useState<(typeof LISTS)[number]>("projects");
-  const handleRefresh = useRefresh();
+  const dispatch = useAppDispatch();
+  const task = useTask();
   useLoad(loadCompanyProjects, hasSignal ? {} : null, ["directory"]);
 
   function renderProject(project: Project): ReactNode {
@@ -86,7 +87,7 @@ export function AdminScreen({ navigation }: ScreenProps<"AdminScreen">): ReactNo
           text={hasSignal ? t("admin.noProjects") : t("projects.notLoaded")}
         />
       }
-      onRefresh={handleRefresh}
+      onRefresh={() => task.run(() => dispatch(loadCompanyProjects()))}
       footer={
         list === "projects" ? (
           <OnlineAction

@@ -32,10 +32,12 @@ const LINKED_SCREENS = {
   messages: "MessagesScreen",
 } as const;
 
-export function ProjectMapScreen({
-  route,
-  navigation,
-}: ScreenProps<"ProjectMapScreen">): ReactNode {
+/** Moving a pin that an alert opened can turn this screen to another project. */
+export function ProjectMapScreen(props: ScreenProps<"ProjectMapScreen">): ReactNode {
+  return <ProjectMap key={props.route.params.projectId} {...props} />;
+}
+
+function ProjectMap({ route, navigation }: ScreenProps<"ProjectMapScreen">): ReactNode {
   const { projectId, moving } = route.params;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -90,7 +92,6 @@ export function ProjectMapScreen({
       <View style={styles.map}>
         {alignment !== undefined && latestWork !== undefined && (
           <JobMap
-            key={projectId}
             projectId={projectId}
             stationing={stationing}
             home={latestWork ?? alignment?.vertices[0] ?? null}

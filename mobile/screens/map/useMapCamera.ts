@@ -64,13 +64,21 @@ export function useMapCamera({ region, stationing, home, focus }: Options): MapC
       fix &&
       (!home || stationing?.locate(fix) || courseBetween(home, fix).metres < ON_THE_JOB_METRES);
     if (isOnTheJob) dispatch(aimTaken("gps"));
-    else if (home) lookAt(home);
   });
-  const handleFocus = useEffectEvent(() => focus && aimAt(focus));
+  const handleHome = useEffectEvent(() => {
+    if (home && !isAimed) lookAt(home);
+  });
+  const handleFocus = useEffectEvent(() => {
+    if (!focus) return;
+    aimAt(focus);
+    // Looking at a pin is not aiming the next one at it.
+    return () => void dispatch(aimTaken("nobody"));
+  });
   const hasHome = home !== null;
 
   useEffect(() => void dispatch(mapSettled(region)), [dispatch, region]);
-  useEffect(() => handleNews(), [fix, isFollowing, hasHome, stationing]);
+  useEffect(() => handleHome(), [hasHome, stationing]);
+  useEffect(() => handleNews(), [fix, isFollowing, isAimed, hasHome, stationing]);
   useEffect(() => handleFocus(), [focus?.lat, focus?.lon]);
   useEffect(() => () => void dispatch(mapClosed()), [dispatch]);
 

@@ -19,6 +19,7 @@ import { dayLabel } from "../../services/labels/dateLabels";
 import type { Thread } from "../../services/messageService";
 import { selectIsProjectOpen, selectTeammates } from "../../store/directorySlice";
 import { loadMessages, markRead, selectMessages, watchThread } from "../../store/messageSlice";
+import { showError } from "../../store/toastSlice";
 import { Composer } from "./Composer";
 import { MessageBubble } from "./MessageBubble";
 
@@ -41,8 +42,10 @@ export function Conversation({ projectId, otherId }: Thread): ReactNode {
 
   useEffect(() => {
     if (!isOnScreen) return;
-    const watching = dispatch(watchThread({ projectId, otherId }));
-    return () => void watching.then((stop) => stop());
+    const watch = (open: Thread | null): void =>
+      void dispatch(watchThread(open)).catch((error) => dispatch(showError(error)));
+    watch({ projectId, otherId });
+    return () => watch(null);
   }, [dispatch, isOnScreen, otherId, projectId]);
 
   function renderMessage({ item, index }: ListRenderItemInfo<Message>): ReactElement {

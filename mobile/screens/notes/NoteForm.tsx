@@ -3,7 +3,6 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { v4 as newId } from "uuid";
 import { ActionButton } from "../../components/ActionButton";
-import { FormField } from "../../components/FormField";
 import { ListRow } from "../../components/ListRow";
 import { Page } from "../../components/Page";
 import { Section } from "../../components/Section";
@@ -19,8 +18,8 @@ import { Byline } from "../Byline";
 import { DeleteButton } from "../DeleteButton";
 import { FormPhotos } from "../photos/FormPhotos";
 import { NearbyPinChooser } from "../pins/NearbyPinChooser";
-import { DictateButton } from "./DictateButton";
 import { LinkedPin } from "./LinkedPin";
+import { NoteText } from "./NoteText";
 import { VoicePlayer } from "./VoicePlayer";
 import { VoiceRecorder } from "./VoiceRecorder";
 
@@ -39,12 +38,15 @@ export function NoteForm({ route, navigation }: ScreenProps<"NoteEditorScreen">)
     start: editing ?? { pinId: route.params.pinId },
     typed: useRestoredDraft<Typed>() ?? withAddedText,
   });
-  const draft = useDraft({ texts: form.texts }, form.isChanged || captures.length > 0);
+  const isChanged = form.isChanged || captures.length > 0;
+  const draft = useDraft({ texts: form.texts }, isChanged);
   const [isLinking, setLinking] = useState(false);
   const task = useTask();
   const pinId = form.texts.pinId || null;
 
   async function save({ text }: { text: string }): Promise<void> {
+    // Saving what was only read would beat someone else's real edit.
+    if (editing && !isChanged) return navigation.goBack();
     if (!editing && text === "" && captures.length === 0)
       return form.setError("text", t("invalid.required"));
     await dispatch(
@@ -86,8 +88,7 @@ export function NoteForm({ route, navigation }: ScreenProps<"NoteEditorScreen">)
         </Section>
       )}
       {editing?.kind === "voice" && <VoicePlayer note={editing} />}
-      <FormField form={form} name="text" label={t("notes.text")} multiline />
-      <DictateButton text={form.texts.text ?? ""} onText={(text) => form.setText("text", text)} />
+      <NoteText form={form} />
       <VoiceRecorder onRecorded={handleRecorded} />
       <FormPhotos ownerId={noteId} />
       {editing && <Byline record={editing} />}

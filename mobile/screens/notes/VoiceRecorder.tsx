@@ -16,6 +16,8 @@ import { DeniedNotice } from "../DeniedNotice";
 
 // A glove wanders while its owner talks. Only sliding this far off the button counts as meaning to.
 const HOLD_AREA = 60;
+// A scroll that starts on the button must not start a recording.
+const SCROLL_GRACE_MS = 200;
 
 /** Hold to record, and let go to save. A tap, or sliding off the button, locks it hands-free. */
 export function VoiceRecorder({
@@ -56,6 +58,7 @@ export function VoiceRecorder({
         aria-label={t("voice.hold")}
         accessibilityHint={t("voice.orTap")}
         pressRetentionOffset={HOLD_AREA}
+        unstable_pressDelay={SCROLL_GRACE_MS}
         style={[commonStyles.row, styles.button, isRecording && styles.recording]}
         onPressIn={handlePressIn}
         onPressOut={() => setHeld(false)}

@@ -15,8 +15,12 @@ export function CameraScreen({ route, navigation }: ScreenProps<"CameraScreen">)
 
   async function handleCapture(capture: Capture | null): Promise<void> {
     if (!capture) return;
-    if (purpose.type === "place" || purpose.type === "chat")
-      return navigation.replace("CaptureScreen", { projectId, purpose, capture });
+    // The user may have closed the camera while the picture was being shrunk.
+    const isOpen = navigation.isFocused();
+    if (purpose.type === "place" || purpose.type === "chat") {
+      const show = isOpen ? navigation.replace : navigation.push;
+      return show("CaptureScreen", { projectId, purpose, capture });
+    }
 
     if (purpose.type === "form") {
       navigation.dispatch({
@@ -27,7 +31,7 @@ export function CameraScreen({ route, navigation }: ScreenProps<"CameraScreen">)
       await dispatch(attachPhoto(capture, { projectId, pinId: purpose.pinId }));
       await dispatch(showSaved(t("photos.attached")));
     }
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (

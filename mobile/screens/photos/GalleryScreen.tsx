@@ -36,7 +36,7 @@ export function GalleryScreen({ route, navigation }: ScreenProps<"GalleryScreen"
   const photos = useAppSelector((state) => selectPhotos(state, projectId));
   const [limit, handleEndReached] = useGrowingLimit(photos?.length);
   const handleRefresh = useRefresh();
-  useLoad(loadPhotos, { projectId, limit }, ["photo"]);
+  useLoad(loadPhotos, { projectId, limit }, ["photo", "pin", "note"]);
 
   return (
     <ListPage

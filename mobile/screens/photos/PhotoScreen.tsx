@@ -83,7 +83,7 @@ export function PhotoScreen({ route, navigation }: ScreenProps<"PhotoScreen">): 
                 />
               )}
             </View>
-            {isOpen && canEdit(user, photo) && (
+            {isOpen && index >= 0 && canEdit(user, photo) && (
               <DeleteButton
                 name={name}
                 onDelete={() => dispatch(deletePhoto(photo))}

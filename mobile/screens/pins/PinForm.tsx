@@ -51,14 +51,14 @@ export function PinForm<Name extends string, Output>({
   const isRestored = useRestoredDraft() !== undefined;
   const [firstPlace] = useState(place);
   const [dialog, setDialog] = useState<"station" | "weakFix" | null>(null);
-  const draft = useDraft(
-    { texts: form.texts, units: form.units },
-    isRestored || form.isChanged || place !== firstPlace || captures.length > 0,
-  );
+  const isChanged = isRestored || form.isChanged || place !== firstPlace || captures.length > 0;
+  const draft = useDraft({ texts: form.texts, units: form.units }, isChanged);
   const task = useTask();
 
   async function save(values: Output): Promise<void> {
     setDialog(null);
+    // Saving what was only read would beat someone else's real edit.
+    if (editing && !isChanged) return draft.leaveSaved(savedLabel(editing));
     const pin = await dispatch(
       savePin({ id: pinId, projectId, place, editing, captures, ...toContent(values) }),
     );

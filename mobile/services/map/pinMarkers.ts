@@ -51,7 +51,7 @@ export function pinMarker(
   const hasFailed = resultOf(pin) === "fail" && !pin.gauge?.rollingCheck;
   return {
     kind: "pin",
-    key: pin.id,
+    key: `${pin.id} ${hasFailed} ${isPending}`,
     pinId: pin.id,
     point: { lat: pin.lat, lon: pin.lon },
     label: dotted(pinName(pin), outcomeLabel(pin), isPending && t("sync.state.pending")),

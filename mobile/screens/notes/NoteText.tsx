@@ -1,21 +1,21 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton } from "../../components/ActionButton";
+import { FormField } from "../../components/FormField";
 import { Notice } from "../../components/Notice";
 import { useDictation } from "../../hooks/useDictation";
+import type { EntryForm } from "../../hooks/useEntryForm";
 import { DeniedNotice } from "../DeniedNotice";
 
-export function DictateButton({
-  text,
-  onText,
-}: {
-  text: string;
-  onText(text: string): void;
-}): ReactNode {
+/** A note's text, typed or dictated. Not both at once: each phrase heard rewrites the field. */
+export function NoteText<Output>({ form }: { form: EntryForm<"text", Output> }): ReactNode {
   const { t } = useTranslation();
-  const { isListening, problem, toggle } = useDictation(text, onText);
+  const { isListening, problem, toggle } = useDictation(form.texts.text ?? "", (text) =>
+    form.setText("text", text),
+  );
   return (
     <>
+      <FormField form={form} name="text" label={t("notes.text")} multiline readOnly={isListening} />
       <ActionButton
         outlined={!isListening}
         destroys={isListening}
