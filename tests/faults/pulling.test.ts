@@ -145,7 +145,7 @@ test("someone who joins a month-old project gets all of it", async () => {
 test("when the alignment changes, a pin's station follows it and the pin is not edited", async () => {
   const { crew, pin, stationing } = await readingOnRestationedLine();
 
-  expect(placeLabel(await crew.pin(pin.id), stationing)).toBe("23+50.00 · +12\u00a0ft right");
+  expect(placeLabel(await crew.pin(pin.id), stationing)).toBe("23+50.00 · +12\u00a0ft\u00a0right");
   expect(await crew.pin(pin.id)).toEqual(pin);
   expect(await crew.history(pin.id)).toEqual([]);
 });
