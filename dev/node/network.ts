@@ -1,10 +1,13 @@
+import { promisify } from "node:util";
+import { gzip } from "node:zlib";
 import WebSocket from "ws";
-import type { Network } from "../../mobile/types/device";
+import type { Link } from "../standIns/network";
 
-export function nodeNetwork(serverUrl: string): Omit<Network, "onSignal"> {
+export function nodeNetwork(serverUrl: string): Link {
   return {
     serverUrl,
     httpAdapter: "http",
+    gzip: promisify(gzip),
     openSocket(url, listeners) {
       const socket = new WebSocket(url);
       socket.on("open", listeners.onOpen);

@@ -4,8 +4,12 @@ import type { Switches } from "./switches";
 
 const ABNORMAL_CLOSE = 1006;
 
-/** A real connection that the signal switch can cut. */
-export function switchedNetwork(real: Omit<Network, "onSignal">, switches: Switches): Network {
+export interface Link extends Omit<Network, "onSignal"> {
+  gzip(body: string): Promise<ArrayBuffer | Uint8Array>;
+}
+
+/** A real connection that the signal switch can cut, and that compresses as a phone's does. */
+export function switchedNetwork(real: Link, switches: Switches): Network {
   function requireSignal(): void {
     if (!switches.get().signal) throw new Error("No signal");
   }
@@ -15,7 +19,9 @@ export function switchedNetwork(real: Omit<Network, "onSignal">, switches: Switc
 
     async httpAdapter(config) {
       requireSignal();
-      const response = await axios.getAdapter(real.httpAdapter)(config);
+      const isToBeZipped = config.headers.get("Content-Encoding") === "gzip";
+      const data = isToBeZipped ? await real.gzip(config.data) : config.data;
+      const response = await axios.getAdapter(real.httpAdapter)({ ...config, data });
       requireSignal();
       return response;
     },

@@ -1,6 +1,5 @@
 import { RefusalError, refusalStatus, type MediaFile, type Refusal } from "@tackline/rules";
 import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
-import { gzipSync, strToU8 } from "fflate";
 import type { Device } from "../types/device";
 import type { DownloadOptions } from "../types/media";
 import type { Transfer } from "./events";
@@ -32,14 +31,19 @@ export interface Credentials {
 }
 
 const COMPRESS_ABOVE_CHARACTERS = 1000;
+// Progress counts bytes handed to the system. On a weak link the last of them then drain unseen.
+const LARGE_BODY_BYTES = 50_000;
+const DRAIN_MS = 120_000;
 
+/** React Native gzips a text body that has this header. One that is gzipped already, it spoils. */
 function encodeBody(body: object): AxiosRequestConfig {
-  const json = JSON.stringify(body);
-  const headers = { "content-type": "application/json" };
-  if (json.length <= COMPRESS_ABOVE_CHARACTERS) return { data: json, headers };
+  const data = JSON.stringify(body);
+  const encoding = data.length > COMPRESS_ABOVE_CHARACTERS && { "Content-Encoding": "gzip" };
+  // With its usual transform, axios would parse the text again just to check it.
   return {
-    data: gzipSync(strToU8(json), { level: 1, mtime: 0 }).buffer,
-    headers: { ...headers, "content-encoding": "gzip" },
+    data,
+    transformRequest: [],
+    headers: { "Content-Type": "application/json", ...encoding },
   };
 }
 
@@ -72,10 +76,12 @@ export function createApi({ network, clock }: Device, credentials?: Credentials)
         ...config,
         signal,
         onUploadProgress(event) {
-          onProgress();
+          onProgress(
+            event.progress === 1 && event.loaded > LARGE_BODY_BYTES ? DRAIN_MS : undefined,
+          );
           config.onUploadProgress?.(event);
         },
-        onDownloadProgress: onProgress,
+        onDownloadProgress: () => onProgress(),
       }),
     );
   }

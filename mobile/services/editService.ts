@@ -69,7 +69,7 @@ async function writeRecord(
   await putRecords(sql, entity, [record]);
   if (corrected) await dropUnsentVersions(sql, record.id);
   await appendItem(sql, toPushItem(entity, record), serverRecord);
-  if (!stored)
+  if (record.baseRevision === null)
     for (const file of filesOf(entity, record)) await queueUpload(sql, file, entity, record);
   return record;
 }

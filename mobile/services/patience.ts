@@ -11,7 +11,7 @@ const PATIENCE_MS = 15_000;
 export async function withPatience<T>(
   clock: Clock,
   cancel: AbortSignal | undefined,
-  transfer: (signal: AbortSignal, onProgress: () => void) => Promise<T>,
+  transfer: (signal: AbortSignal, onProgress: (nextWithinMs?: number) => void) => Promise<T>,
 ): Promise<T> {
   if (cancel?.aborted) throw new NoSignalError("Cancelled");
   const controller = new AbortController();
@@ -20,9 +20,9 @@ export async function withPatience<T>(
   let stopTimer = clock.after(PATIENCE_MS, giveUp);
   let isOver = false;
   try {
-    return await transfer(controller.signal, () => {
+    return await transfer(controller.signal, (nextWithinMs = PATIENCE_MS) => {
       stopTimer();
-      if (!isOver) stopTimer = clock.after(PATIENCE_MS, giveUp);
+      if (!isOver) stopTimer = clock.after(nextWithinMs, giveUp);
     });
   } catch (cause) {
     const hasTimedOut = controller.signal.aborted && !cancel?.aborted;

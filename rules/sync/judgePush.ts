@@ -33,7 +33,7 @@ export function recordKey(entity: Entity, id: string): string {
   return `${entity}/${id}`;
 }
 
-export function refusedResult(id: string, refusal: Refusal): PushResult {
+function refusedResult(id: string, refusal: Refusal): PushResult {
   return { id, outcome: "refused", status: refusalStatus[refusal.code], refusal };
 }
 

@@ -9,10 +9,18 @@ import { createInstance } from "i18next";
 import type { Mail } from "../adapters/mailer";
 import type { MissedAlert } from "../database/alertEmails";
 import en from "../locales/en.json";
+import es from "../locales/es.json";
+import fr from "../locales/fr.json";
+import ht from "../locales/ht.json";
+import pl from "../locales/pl.json";
+import pt from "../locales/pt.json";
+import uk from "../locales/uk.json";
+
+const translations = Object.entries({ en, es, fr, ht, pl, pt, uk });
 
 const wording = createInstance();
 void wording.init({
-  resources: { en: { mail: en } },
+  resources: Object.fromEntries(translations.map(([language, mail]) => [language, { mail }])),
   fallbackLng: "en",
   initAsync: false,
   interpolation: { escapeValue: false },
