@@ -12,6 +12,7 @@ import { createPool } from "./database/pool";
 import { loggerOptions } from "./logging";
 import { addRoutes } from "./routes";
 import { answerErrorsWithRefusals } from "./routes/errors";
+import { acceptGzippedBodies } from "./routes/gzippedBodies";
 import { DEFAULT_RATES, type Rates } from "./routes/rates";
 import { startAlertSweeper } from "./services/alertSweeper";
 import type { Context } from "./services/context";
@@ -71,6 +72,7 @@ export async function buildApp({
     reply.headers({ "cache-control": "no-store", "x-content-type-options": "nosniff" });
   });
   answerErrorsWithRefusals(app);
+  acceptGzippedBodies(app);
   await app.register(compress, {
     encodings: ["gzip"],
     requestEncodings: ["gzip"],

@@ -17,6 +17,7 @@ import Fastify, { type FastifyRequest } from "fastify";
 import { randomInt, randomUUID } from "node:crypto";
 import { setTimeout as delay } from "node:timers/promises";
 import { answerErrorsWithRefusals } from "../../server/routes/errors";
+import { acceptGzippedBodies } from "../../server/routes/gzippedBodies";
 import { memoryRecords } from "./memoryRecords";
 
 export interface FakeServer {
@@ -54,6 +55,7 @@ export async function startFakeServer(directory: Directory, password: string): P
 
   const app = Fastify({ bodyLimit: limits.bodyBytes, forceCloseConnections: true });
   answerErrorsWithRefusals(app);
+  acceptGzippedBodies(app);
   await app.register(compress);
   app.addHook("onRequest", async (_request, reply) => {
     if (faults.delayMs > 0) await delay(faults.delayMs, null, { ref: false });

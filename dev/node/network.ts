@@ -1,13 +1,10 @@
-import { promisify } from "node:util";
-import { gzip } from "node:zlib";
 import WebSocket from "ws";
-import type { Link } from "../standIns/network";
+import type { Network } from "../../mobile/types/device";
 
-export function nodeNetwork(serverUrl: string): Link {
+export function nodeNetwork(serverUrl: string): Omit<Network, "onSignal"> {
   return {
     serverUrl,
     httpAdapter: "http",
-    gzip: promisify(gzip),
     openSocket(url, listeners) {
       const socket = new WebSocket(url);
       socket.on("open", listeners.onOpen);

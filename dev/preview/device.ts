@@ -23,16 +23,8 @@ const plainDatabases: Databases = {
   },
 };
 
-function gzip(body: string): Promise<ArrayBuffer> {
-  const stream = new Blob([body]).stream().pipeThrough(new CompressionStream("gzip"));
-  return new Response(stream).arrayBuffer();
-}
-
 export function previewDevice(controls: Controls): Device {
-  const network = switchedNetwork(
-    { serverUrl, httpAdapter: "xhr", openSocket, gzip },
-    controls.switches,
-  );
+  const network = switchedNetwork({ serverUrl, httpAdapter: "xhr", openSocket }, controls.switches);
   return {
     ...commonStandIns(controls),
     ...browserCapture(controls.switches),

@@ -4,12 +4,8 @@ import type { Switches } from "./switches";
 
 const ABNORMAL_CLOSE = 1006;
 
-export interface Link extends Omit<Network, "onSignal"> {
-  gzip(body: string): Promise<ArrayBuffer | Uint8Array>;
-}
-
-/** A real connection that the signal switch can cut, and that compresses as a phone's does. */
-export function switchedNetwork(real: Link, switches: Switches): Network {
+/** A real connection that the signal switch can cut. */
+export function switchedNetwork(real: Omit<Network, "onSignal">, switches: Switches): Network {
   function requireSignal(): void {
     if (!switches.get().signal) throw new Error("No signal");
   }
@@ -19,9 +15,7 @@ export function switchedNetwork(real: Link, switches: Switches): Network {
 
     async httpAdapter(config) {
       requireSignal();
-      const isToBeZipped = config.headers.get("Content-Encoding") === "gzip";
-      const data = isToBeZipped ? await real.gzip(config.data) : config.data;
-      const response = await axios.getAdapter(real.httpAdapter)({ ...config, data });
+      const response = await axios.getAdapter(real.httpAdapter)(config);
       requireSignal();
       return response;
     },

@@ -1,5 +1,12 @@
-import { RefusalError, refusalStatus, type MediaFile, type Refusal } from "@tackline/rules";
+import {
+  GZIPPED_JSON,
+  RefusalError,
+  refusalStatus,
+  type MediaFile,
+  type Refusal,
+} from "@tackline/rules";
 import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
+import { gzipSync, strToU8 } from "fflate";
 import type { Device } from "../types/device";
 import type { DownloadOptions } from "../types/media";
 import type { Transfer } from "./events";
@@ -35,16 +42,12 @@ const COMPRESS_ABOVE_CHARACTERS = 1000;
 const LARGE_BODY_BYTES = 50_000;
 const DRAIN_MS = 120_000;
 
-/** React Native gzips a text body that has this header. One that is gzipped already, it spoils. */
 function encodeBody(body: object): AxiosRequestConfig {
-  const data = JSON.stringify(body);
-  const encoding = data.length > COMPRESS_ABOVE_CHARACTERS && { "Content-Encoding": "gzip" };
-  // With its usual transform, axios would parse the text again just to check it.
-  return {
-    data,
-    transformRequest: [],
-    headers: { "Content-Type": "application/json", ...encoding },
-  };
+  const json = JSON.stringify(body);
+  if (json.length <= COMPRESS_ABOVE_CHARACTERS)
+    return { data: json, headers: { "content-type": "application/json" } };
+  const data = gzipSync(strToU8(json), { level: 1, mtime: 0 }).buffer;
+  return { data, headers: { "content-type": GZIPPED_JSON } };
 }
 
 /** The body of a good reply. Throws for any other. */

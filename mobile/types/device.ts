@@ -52,7 +52,6 @@ export interface Socket {
 
 export interface Network {
   serverUrl: string;
-  /** It must gzip a text body whose Content-Encoding says so, as React Native's does. */
   httpAdapter: AxiosRequestConfig["adapter"];
   openSocket(url: string, listeners: SocketListeners): Socket;
   onSignal(listener: (hasSignal: boolean) => void): Stop;

@@ -68,3 +68,9 @@ export interface PullPage {
   records: { [E in Entity]?: Records[E][] };
   history: PastVersion[];
 }
+
+/**
+ * The type of a request body that a phone has compressed. Phones cannot use Content-Encoding:
+ * React Native removes it from a binary body on Android, and may compress again on iOS.
+ */
+export const GZIPPED_JSON = "application/gzip";

@@ -1,3 +1,4 @@
+import { gzipSync } from "node:zlib";
 import { startFakeServer } from "../../dev/fakeServer";
 import { afterThisTest } from "../support/cleanUp";
 import { createJob, PASSWORD } from "../support/company";
@@ -82,6 +83,20 @@ describe.each([
     expect(page.records.pin).toMatchObject([
       { ...reading.payload, createdBy: job.crew.id, updatedBy: job.crew.id },
     ]);
+  });
+
+  test("takes a push that is compressed as a phone does it", async () => {
+    const { job, crew } = await withReading();
+    const push = { sentAt: new Date().toISOString(), items: [readingCreation(job.projectId)] };
+    const headers = { authorization: `Bearer ${crew.token}`, "content-type": "application/gzip" };
+
+    const reply = await fetch(`${job.url}/sync/push`, {
+      method: "POST",
+      headers,
+      body: gzipSync(JSON.stringify(push)),
+    });
+
+    expect(await reply.json()).toMatchObject({ results: [{ outcome: "saved" }] });
   });
 
   test("works a result out for itself", async () => {
