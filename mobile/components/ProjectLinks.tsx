@@ -51,7 +51,7 @@ export function ProjectLinks({ unreadMessages, onPress }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", marginBottom: -space.small },
-  link: { flexGrow: 1, flexShrink: 1, minWidth: 64, alignItems: "center" },
+  link: { flexGrow: 1, flexShrink: 1, minWidth: "22%", alignItems: "center" },
   label: { fontWeight: "500", textAlign: "center" },
   count: { position: "absolute", top: -2, left: "56%" },
 });

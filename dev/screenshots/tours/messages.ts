@@ -1,4 +1,4 @@
-import { fill, setSwitch, tap } from "../../browser/previewPhone";
+import { fill, setSwitch, shown, tap } from "../../browser/previewPhone";
 import { like, type Tour } from "../tour";
 
 export const messages: Tour = {
@@ -11,6 +11,7 @@ export const messages: Tour = {
     await shoot("mention");
     await setSwitch(page, "Signal", false);
     await tap(page, "Marisol Vega", words.send);
+    await shown(page, words.waiting).waitFor();
     await shoot("thread");
     await tap(page, like(alerts.title));
     await shoot("alerts");
