@@ -6,7 +6,7 @@ import { BLANK } from "../labels/pinLabels";
 import { placeTests, valueIn, type PlacedTest, type TestColumn } from "./columns";
 import type { DailyReport } from "./dailyReport";
 import type { Table } from "./paginate";
-import type { Row } from "./table";
+import { fitHeadings, type Row } from "./table";
 import { testColumns, type ColumnName } from "./testColumns";
 
 /** The columns of a table, in order, each with its width. */
@@ -38,7 +38,7 @@ function tableOf(report: DailyReport, title: string, tests: ReviewedTest[], layo
     cells: columns.map((column) => cellOf(column, entry)),
     look: lookOf(entry),
   }));
-  return { title, columns, rows };
+  return { title, columns: fitHeadings(columns, rows), rows };
 }
 
 /** The values that the shift's tests were judged by, which the mixes may no longer hold. */

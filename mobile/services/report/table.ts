@@ -14,6 +14,7 @@ export interface Row {
 }
 
 const BORDER = 1;
+const CELL_FRAME = 2 * CELL_PADDING + BORDER;
 
 /** On the wide side for the report's fonts, since a page had better end early than overflow. */
 function widthOf(word: string): number {
@@ -42,9 +43,32 @@ function sharesOf(columns: Column[]): number[] {
   return columns.map(({ width }) => width / total);
 }
 
+/** The width of a cell that breaks none of the text's words. */
+function narrowestCellFor(text: string): number {
+  return Math.ceil(Math.max(...text.split(" ").map(widthOf))) + CELL_FRAME;
+}
+
+/** Widens columns whose headings would break mid-word, as far as the others can spare the room. */
+export function fitHeadings(columns: Column[], rows: Row[]): Column[] {
+  const shares = sharesOf(columns);
+  const measured = columns.map((column, index) => {
+    const width = (shares[index] ?? 0) * PAGE_WIDTH;
+    const texts = new Set(rows.map(({ cells }) => cells[index] ?? ""));
+    const forCells = Math.min(width, Math.max(...[...texts].map(narrowestCellFor)));
+    return { column, width, spare: width - Math.max(forCells, narrowestCellFor(column.heading)) };
+  });
+  const offered = measured.reduce((sum, { spare }) => sum + Math.max(0, spare), 0);
+  const wanted = measured.reduce((sum, { spare }) => sum + Math.max(0, -spare), 0);
+  const moved = Math.min(offered, wanted);
+  if (moved === 0) return columns;
+  return measured.map(({ column, width, spare }) => ({
+    ...column,
+    width: width - (spare * moved) / (spare > 0 ? offered : wanted),
+  }));
+}
+
 export function textHeight(text: string, width: number = PAGE_WIDTH): number {
-  const frame = 2 * CELL_PADDING + BORDER;
-  return linesOf(text, width - frame) * LINE_HEIGHT + frame;
+  return linesOf(text, width - CELL_FRAME) * LINE_HEIGHT + CELL_FRAME;
 }
 
 export function rowHeight(columns: Column[], cells: string[]): number {
