@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
-import { Page } from "../../components/Page";
-import { Placeholder } from "../../components/Placeholder";
+import { LoadingPage } from "../../components/LoadingPage";
 import { useLoad } from "../../hooks/useLoad";
 import { useAppSelector } from "../../hooks/useStore";
 import { loadAlignment, selectAlignment, selectStationUnit } from "../../store/alignmentSlice";
@@ -16,12 +15,7 @@ export function AlignmentSetupScreen({
   const unit = useAppSelector((state) => selectStationUnit(state, projectId));
   useLoad(loadAlignment, projectId, []);
 
-  if (alignment === undefined)
-    return (
-      <Page>
-        <Placeholder />
-      </Page>
-    );
+  if (alignment === undefined) return <LoadingPage />;
   return (
     <AlignmentForm
       projectId={projectId}

@@ -6,8 +6,7 @@ import { Choices } from "../../components/Choices";
 import { Columns } from "../../components/Columns";
 import { CoreResult } from "../../components/CoreResult";
 import { FormField } from "../../components/FormField";
-import { Page } from "../../components/Page";
-import { Placeholder } from "../../components/Placeholder";
+import { LoadingPage } from "../../components/LoadingPage";
 import { LENGTH, TEXT, type FieldSpec } from "../../services/formFields";
 import { coreStart } from "../../services/testEntries";
 import type { ScreenProps } from "../../types/navigation";
@@ -36,12 +35,7 @@ export function CoreFormScreen({ route: { params } }: ScreenProps<"CoreFormScree
   });
   useRetestTitle(params.retestOf);
 
-  if (form.isLoading)
-    return (
-      <Page>
-        <Placeholder />
-      </Page>
-    );
+  if (form.isLoading) return <LoadingPage />;
   return (
     <PinForm form={form} saveLabel={t("core.save")} toContent={(core) => ({ type: "core", core })}>
       <Columns>

@@ -5,8 +5,7 @@ import { Keyboard } from "react-native";
 import { Columns } from "../../components/Columns";
 import { FormField } from "../../components/FormField";
 import { GaugeResult } from "../../components/GaugeResult";
-import { Page } from "../../components/Page";
-import { Placeholder } from "../../components/Placeholder";
+import { LoadingPage } from "../../components/LoadingPage";
 import { Section } from "../../components/Section";
 import { SwitchRow } from "../../components/SwitchRow";
 import { COUNT, DENSITY, LENGTH, PERCENT, TEXT } from "../../services/formFields";
@@ -37,12 +36,7 @@ export function GaugeFormScreen({ route: { params } }: ScreenProps<"GaugeFormScr
   const { test } = form;
   useRetestTitle(params.retestOf);
 
-  if (form.isLoading)
-    return (
-      <Page>
-        <Placeholder />
-      </Page>
-    );
+  if (form.isLoading) return <LoadingPage />;
   return (
     <PinForm
       form={form}

@@ -9,8 +9,8 @@ import { EmptyState } from "../../components/EmptyState";
 import { FactGrid } from "../../components/FactGrid";
 import { GaugeResult } from "../../components/GaugeResult";
 import { ListRow } from "../../components/ListRow";
+import { LoadingPage } from "../../components/LoadingPage";
 import { Page } from "../../components/Page";
-import { Placeholder } from "../../components/Placeholder";
 import { PIN_ICONS } from "../../constants/pins";
 import { useLoad } from "../../hooks/useLoad";
 import { useOpenPinForm } from "../../hooks/useOpenPinForm";
@@ -47,12 +47,7 @@ export function PinDetail({ projectId, pinId, onOpenPin, onDeleted }: Props): Re
   const { openEdit } = useOpenPinForm();
   useLoad(loadPinDetail, pinId, ["pin", "history"]);
 
-  if (!detail)
-    return (
-      <Page>
-        <Placeholder />
-      </Page>
-    );
+  if (!detail) return <LoadingPage />;
   const { pin, history } = detail;
   if (!pin) return <EmptyState icon="cloud-sync-outline" text={t("common.notHereYet")} />;
   if (pin.deleted)
