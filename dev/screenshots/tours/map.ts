@@ -30,6 +30,7 @@ export const map: Tour = {
     await shoot("core-form");
     await tap(page, common.back, pin.type.poi);
     await fill(page, { [field.title]: "Water valve" });
+    await shoot("poi-form");
     await tap(page, common.back);
     await shoot("leave-form");
     await tap(page, common.discard);
