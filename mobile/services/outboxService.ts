@@ -2,6 +2,8 @@ import type { Entity, Envelope, Operation, PushItem, Refusal, RefusalCode } from
 import type { Sql } from "./database";
 
 export interface OutboxItem extends PushItem {
+  /** The length of its payload's JSON. */
+  characters: number;
   attempts: number;
   /** Set while the item is failed. */
   lastError: Refusal | null;
@@ -45,10 +47,14 @@ const SQL = {
   setServerRecord: "UPDATE outbox SET server_record = ? WHERE entity = ? AND entity_id = ?",
 };
 
-function toItem({ payload, resent, last_error, ...row }: OutboxRow): OutboxItem {
+function toItem({ id, entity, op, payload, resent, attempts, last_error }: OutboxRow): OutboxItem {
   return {
-    ...row,
+    id,
+    entity,
+    op,
+    attempts,
     payload: JSON.parse(payload),
+    characters: payload.length,
     resent: resent === 1,
     lastError: last_error ? JSON.parse(last_error) : null,
   };

@@ -1,4 +1,4 @@
-import { referencesOf, type PushReply, type PushResult } from "@tackline/rules";
+import { referencesOf, toColumn, type PushReply, type PushResult } from "@tackline/rules";
 import { NoSignalError } from "./api";
 import type { Sql } from "./database";
 import { countAttempt, failItem, listOutbox, removeItems, type OutboxItem } from "./outboxService";
@@ -28,7 +28,7 @@ function firstBatch(items: OutboxItem[], size: number): OutboxItem[] {
   let characters = 0;
   for (const item of items.slice(0, size)) {
     if (characters > BATCH_CHARACTERS) break;
-    characters += JSON.stringify(item.payload).length;
+    characters += item.characters;
     batch.push(item);
   }
   return batch;
@@ -49,7 +49,10 @@ async function send(context: SyncContext, batch: OutboxItem[]): Promise<PushResu
     const ack = lone?.entity === "message" ? await sendOverSocket(context, lone, sentAt) : null;
     if (ack) return [ack];
 
-    const { results } = await api.send<Partial<PushReply>>("POST", "/sync/push", { sentAt, items });
+    const { results } = await api.send<Partial<PushReply>>("POST", "/sync/push", {
+      sentAt,
+      items: toColumn(items),
+    });
     if (results?.length !== items.length) throw new NoSignalError("Not a reply to a push");
     return results;
   } catch (error) {

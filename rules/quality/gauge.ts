@@ -14,9 +14,13 @@ export interface GaugeOutcome extends Verdict {
   dryDensity: number;
 }
 
+const ONE = Big(1);
+const HUNDRED = Big(100);
+const PERCENT = Big("0.01");
+
 /** On asphalt the gauge takes the binder's hydrogen for water, so the wet density is the true one. */
 function wetToDryRatio({ moisturePct, material }: GaugeNumbers): Big {
-  return material === "asphalt" ? Big(1) : Big(moisturePct).times(0.01).plus(1);
+  return material === "asphalt" ? ONE : PERCENT.times(moisturePct).plus(ONE);
 }
 
 /** Worked out in the user's unit: converting the stored, rounded figure would round twice. */
@@ -28,6 +32,6 @@ export function dryDensityIn(numbers: GaugeNumbers, units: UnitSystem): number {
 export function evaluateGauge(numbers: GaugeNumbers): GaugeOutcome {
   // One division, so that the dry density's rounding never reaches the compaction.
   const wetTarget = wetToDryRatio(numbers).times(numbers.targetDensity);
-  const compaction = divideToTenth(Big(numbers.wetDensity).times(100), wetTarget);
+  const compaction = divideToTenth(HUNDRED.times(numbers.wetDensity), wetTarget);
   return { dryDensity: dryDensityIn(numbers, "us"), ...judgeCompaction(compaction, numbers) };
 }

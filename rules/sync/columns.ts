@@ -43,7 +43,7 @@ export function toColumn(values: unknown[]): Column {
 
 export function fromColumn(column: Column): unknown[] {
   if (Array.isArray(column)) return column;
-  if ("value" in column) return Array(column.times).fill(column.value);
+  if ("times" in column) return Array(column.times).fill(column.value);
 
   const blank = Object.fromEntries(Object.keys(column.fields).map((name) => [name, null]));
   const nullsAt = new Set(column.nullsAt);

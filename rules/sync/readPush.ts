@@ -22,13 +22,24 @@ export interface UnreadableItem {
 
 export type ReadItem = Edit | UnreadableItem;
 
-const pushItem = z.object({
-  id,
-  entity: z.enum(entities),
-  op: z.enum(operations),
-  payload: z.unknown(),
-  resent: z.boolean().default(false),
-});
+/** Twice as fast. It waits for the first use, so a phone, which reads no push, never compiles it. */
+function compiled<T>(schema: z.ZodType<T>): z.ZodType<T> {
+  return z.lazy(() => z.compile(schema));
+}
+
+const pushItem = compiled(
+  z.object({
+    id,
+    entity: z.enum(entities),
+    op: z.enum(operations),
+    payload: z.unknown(),
+    resent: z.boolean().default(false),
+  }),
+);
+
+const payloads = Object.fromEntries(
+  entities.map((entity) => [entity, compiled(kinds[entity].schema)]),
+) as Record<Entity, z.ZodType<Envelope>>;
 
 const namesItsRecord = z.object({ payload: z.object({ id }) });
 
@@ -66,7 +77,7 @@ export function readPush(request: PushRequest, now: number): ReadItem[] {
     if (!item.success) return unreadable(sent, item.error);
     const { entity, op, resent } = item.data;
 
-    const payload = kinds[entity].schema.safeParse(item.data.payload);
+    const payload = payloads[entity].safeParse(item.data.payload);
     if (!payload.success) return unreadable(sent, payload.error);
 
     const correctionMs = resent ? 0 : clockErrorMs;

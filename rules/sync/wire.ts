@@ -4,7 +4,9 @@ import { limits } from "../limits";
 import type { Envelope } from "../records/envelope";
 import type { Entity, Records } from "../records/kinds";
 import type { Refusal } from "../refusals";
+import { sentColumn } from "./sentColumn";
 
+export { toColumn } from "./columns";
 export * from "./cursor";
 export * from "./offers";
 export * from "./packedPage";
@@ -25,7 +27,7 @@ export interface PushItem {
 /** Items are checked one by one, so that a bad one fails alone. */
 export const pushRequest = z.object({
   sentAt: z.iso.datetime(),
-  items: z.array(z.looseObject({ id: z.string() })).max(limits.pushItems),
+  items: sentColumn.pipe(z.array(z.looseObject({ id: z.string() }))),
 });
 
 export type PushRequest = z.infer<typeof pushRequest>;

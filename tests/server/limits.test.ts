@@ -62,6 +62,19 @@ test("a push of 1,001 items is refused whole", async () => {
   expect(body).toEqual({ code: "invalid", field: "items" });
 });
 
+test("a small push whose columns stand for over 16 MB is refused whole", async () => {
+  const items = {
+    fields: { id: { value: "x".repeat(20_000), times: 1000 } },
+    nullsAt: [],
+    length: 1000,
+  };
+  const sentAt = new Date().toISOString();
+
+  const { body } = await job.crew.call("POST", "/sync/push", { sentAt, items });
+
+  expect(body).toEqual({ code: "invalid", field: "items" });
+});
+
 test("a text over 10,000 characters is refused by name", async () => {
   const [result] = await job.crew.push(sample(job, "note", { text: "x".repeat(10_001) }));
 
