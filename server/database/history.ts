@@ -1,13 +1,7 @@
 import { audienceOf, type Entity, type Envelope, type PastVersion } from "@tackline/rules";
 import type { Sql } from "./pool";
 import type { Sequenced } from "./records";
-import { upsertRows } from "./tableSql";
-
-const KEY = ["entity", "recordId", "revision"];
-const TABLE = {
-  name: "history",
-  fields: [...KEY, "projectId", "seq", "audience", "lost", "record"],
-};
+import { pluck, upsert } from "./upsert";
 
 const SQL = {
   ofRecords: "SELECT record FROM history WHERE entity = $1 AND record_id = ANY($2)",
@@ -23,12 +17,12 @@ export async function findPastVersions(
 }
 
 export async function storeHistory(sql: Sql, versions: Sequenced<PastVersion>[]): Promise<void> {
-  const rows = versions.map((version) => ({
-    ...version,
-    recordId: version.record.id,
-    revision: version.record.revision,
-    projectId: version.record.projectId,
-    audience: audienceOf(version.entity, version.record),
-  }));
-  await upsertRows(sql, TABLE, KEY, rows);
+  if (versions.length === 0) return;
+  const records = versions.map(({ record }) => record);
+  await upsert(sql, "history", ["entity", "recordId", "revision"], {
+    ...pluck(versions, ["entity", "seq", "lost", "record"]),
+    ...pluck(records, ["revision", "projectId"]),
+    recordId: records.map(({ id }) => id),
+    audience: versions.map(({ entity, record }) => audienceOf(entity, record)),
+  });
 }

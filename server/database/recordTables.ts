@@ -6,14 +6,9 @@ export interface Table {
   fields: string[];
 }
 
-/** Holds the object in one field of its owner, such as a pin's `gauge`. */
-export interface DetailTable extends Table {
-  field: string;
-  ownerKey: string;
-}
-
 export interface RecordTable extends Table {
-  details?: DetailTable[];
+  /** By `type`: the fields of the object that a record has under that name, as a gauge pin has `gauge`. */
+  details?: Record<string, string[]>;
 }
 
 const TEST_FIELDS = [
@@ -35,38 +30,20 @@ export const recordTables: Record<Entity, RecordTable> = {
   pin: {
     name: "pins",
     fields: ["type", "title", "lat", "lon", "station", "offset", "stationUnit"],
-    details: [
-      {
-        name: "gauge_readings",
-        field: "gauge",
-        ownerKey: "pinId",
-        fields: [
-          ...TEST_FIELDS,
-          "testNo",
-          "material",
-          "rollingCheck",
-          "depthIn",
-          "wetDensity",
-          "moisturePct",
-          "dryDensity",
-          "targetDensity",
-        ],
-      },
-      {
-        name: "core_samples",
-        field: "core",
-        ownerKey: "pinId",
-        fields: [
-          ...TEST_FIELDS,
-          "coreId",
-          "thickness",
-          "bulkSG",
-          "maxSG",
-          "airVoidsPct",
-          "labStatus",
-        ],
-      },
-    ],
+    details: {
+      gauge: [
+        ...TEST_FIELDS,
+        "testNo",
+        "material",
+        "rollingCheck",
+        "depthIn",
+        "wetDensity",
+        "moisturePct",
+        "dryDensity",
+        "targetDensity",
+      ],
+      core: [...TEST_FIELDS, "coreId", "thickness", "bulkSG", "maxSG", "airVoidsPct", "labStatus"],
+    },
   },
   mix: {
     name: "mixes",

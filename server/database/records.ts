@@ -1,7 +1,8 @@
 import type { Entity, Envelope, Records, Reference } from "@tackline/rules";
 import type { Sql } from "./pool";
 import { recordTables } from "./recordTables";
-import { ENVELOPE_FIELDS, recordJson, upsertRows } from "./tableSql";
+import { ENVELOPE_FIELDS, recordJson } from "./tableSql";
+import { pluck, upsert, type Row } from "./upsert";
 
 /** With its place in the project's order of changes. */
 export type Sequenced<T> = T & { seq: number };
@@ -49,25 +50,19 @@ export async function setSeq(sql: Sql, { entity, id }: Reference, seq: number): 
 export async function storeRecords(
   sql: Sql,
   entity: Entity,
-  records: StoredRecord[],
+  stored: StoredRecord[],
 ): Promise<void> {
-  const { name, fields, details = [] } = recordTables[entity];
-  const rows: Record<string, unknown>[] = records.map(({ record, ...place }) =>
-    Object.assign({}, record, place),
+  if (stored.length === 0) return;
+  const { name, fields, details = {} } = recordTables[entity];
+  const records: Row[] = stored.map(({ record }) => record);
+  const types = Object.keys(details);
+  const theirDetails = records.map((record): Row =>
+    Object(types.map((type) => record[type]).find(Boolean)),
   );
-  const allFields = new Set([...ENVELOPE_FIELDS, "seq", "audience", ...fields]);
-  await upsertRows(sql, { name, fields: [...allFields] }, ["id"], rows);
 
-  for (const detail of details) {
-    const detailRows = rows.flatMap((row) => {
-      const value = row[detail.field];
-      return value ? [{ [detail.ownerKey]: row.id, ...value }] : [];
-    });
-    await upsertRows(
-      sql,
-      { ...detail, fields: [detail.ownerKey, ...detail.fields] },
-      [detail.ownerKey],
-      detailRows,
-    );
-  }
+  await upsert(sql, name, ["id"], {
+    ...pluck(records, [...ENVELOPE_FIELDS, ...fields]),
+    ...pluck(theirDetails, Object.values(details).flat()),
+    ...pluck(stored, ["seq", "audience"]),
+  });
 }

@@ -57,9 +57,7 @@ test(
 
     await tap(foreman, "Gauge 1 · Pass");
     await shown(foreman, "13+50.00 · On the line").waitFor();
-    const stored = await server.pool.query(
-      "SELECT station, compaction_pct, result FROM pins JOIN gauge_readings ON pin_id = id",
-    );
+    const stored = await server.pool.query("SELECT station, compaction_pct, result FROM pins");
     expect(stored.rows).toEqual([{ station: 1350, compaction_pct: 95.2, result: "pass" }]);
   },
   BUILD_AND_RUN_MS,

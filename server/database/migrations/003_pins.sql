@@ -6,6 +6,8 @@ CREATE TABLE alignments (
 );
 CALL constrain_envelope('alignments');
 
+-- A test is in its pin's row, as the two are always written and read together.
+-- Densities are in pcf, and depths and thicknesses in inches.
 CREATE TABLE pins (
   LIKE envelope,
   type text NOT NULL CHECK (type IN ('poi', 'photo', 'gauge', 'core')),
@@ -14,49 +16,44 @@ CREATE TABLE pins (
   lon double precision NOT NULL CHECK (lon BETWEEN -180 AND 180),
   station double precision,
   "offset" double precision,
-  station_unit text CHECK (station_unit IN ('ft', 'm'))
-);
-CALL constrain_envelope('pins');
+  station_unit text CHECK (station_unit IN ('ft', 'm')),
 
--- Densities are in pcf, and depths and thicknesses in inches.
-CREATE TABLE gauge_readings (
-  pin_id uuid PRIMARY KEY REFERENCES pins,
-  test_no integer NOT NULL,
-  material text CHECK (material IN ('asphalt', 'soil')),
-  rolling_check boolean NOT NULL,
-  depth_in double precision,
-  wet_density double precision NOT NULL,
-  moisture_pct double precision NOT NULL,
-  dry_density double precision NOT NULL,
-  target_density double precision NOT NULL CHECK (target_density > 0),
-  compaction_pct double precision NOT NULL,
-  spec_min_pct double precision NOT NULL,
+  compaction_pct double precision,
+  result text CHECK (result IN ('pass', 'fail')),
+  spec_min_pct double precision,
   spec_max_pct double precision,
   mix_id uuid,
-  mix_name text NOT NULL,
-  lot text NOT NULL,
-  lift text NOT NULL,
-  area text NOT NULL CHECK (area IN ('mat', 'joint')),
-  retest_of uuid REFERENCES pins,
-  result text NOT NULL CHECK (result IN ('pass', 'fail'))
-);
+  mix_name text,
+  lot text,
+  lift text,
+  area text CHECK (area IN ('mat', 'joint')),
+  retest_of uuid,
+  CONSTRAINT test_is_whole CHECK (
+    type NOT IN ('gauge', 'core') OR num_nulls(spec_min_pct, mix_name, lot, lift, area) = 0
+  ),
 
-CREATE TABLE core_samples (
-  pin_id uuid PRIMARY KEY REFERENCES pins,
-  core_id text NOT NULL,
+  test_no integer,
+  material text CHECK (material IN ('asphalt', 'soil')),
+  rolling_check boolean,
+  depth_in double precision,
+  wet_density double precision,
+  moisture_pct double precision,
+  dry_density double precision,
+  target_density double precision CHECK (target_density > 0),
+  CONSTRAINT gauge_is_whole CHECK (
+    type <> 'gauge' OR num_nulls(
+      test_no, rolling_check, wet_density, moisture_pct, dry_density, target_density,
+      compaction_pct, result
+    ) = 0
+  ),
+
+  core_id text,
   thickness double precision,
   bulk_sg double precision,
   max_sg double precision CHECK (bulk_sg < max_sg),
   air_voids_pct double precision,
-  compaction_pct double precision,
-  spec_min_pct double precision NOT NULL,
-  spec_max_pct double precision,
-  mix_id uuid,
-  mix_name text NOT NULL,
-  lot text NOT NULL,
-  lift text NOT NULL,
-  area text NOT NULL CHECK (area IN ('mat', 'joint')),
-  retest_of uuid REFERENCES pins,
-  lab_status text NOT NULL CHECK (lab_status IN ('field', 'sent', 'received')),
-  result text CHECK (result IN ('pass', 'fail'))
+  lab_status text CHECK (lab_status IN ('field', 'sent', 'received')),
+  CONSTRAINT core_is_whole CHECK (type <> 'core' OR num_nulls(core_id, lab_status) = 0)
 );
+CALL constrain_envelope('pins');
+ALTER TABLE pins ADD FOREIGN KEY (retest_of) REFERENCES pins;
