@@ -41,6 +41,8 @@ async function migrate(connection: Connection): Promise<void> {
 /** One connection behind one queue: a second would lack the key, and transactions must not overlap. */
 export async function prepareDatabase(connection: Connection): Promise<Database> {
   await connection.exec("PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL");
+  // 8 MB holds a page of a pull, which would otherwise be written out and read back before it commits.
+  await connection.exec("PRAGMA cache_size = -8000");
   await migrate(connection);
 
   const direct: Sql = {

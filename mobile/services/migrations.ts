@@ -1,11 +1,24 @@
-/** A synced record is stored as the JSON that travels. Columns are derived from it for queries. */
-const RECORD_COLUMNS = `
-  id TEXT PRIMARY KEY NOT NULL,
-  record TEXT NOT NULL,
-  project_id TEXT AS (record ->> 'projectId') STORED,
-  created_at TEXT AS (record ->> 'createdAt') STORED,
-  created_by TEXT AS (record ->> 'createdBy') STORED,
-  deleted INTEGER AS (record ->> 'deleted') STORED`;
+/**
+ * A synced record is stored as the JSON that travels, and columns are derived from it for queries.
+ * A version that is replaced moves to the history.
+ */
+function recordTable(table: string, entity: string, ownColumns?: string): string {
+  return `
+    CREATE TABLE ${table} (
+      id TEXT PRIMARY KEY NOT NULL,
+      record TEXT NOT NULL,
+      project_id TEXT AS (record ->> 'projectId') STORED,
+      created_at TEXT AS (record ->> 'createdAt') STORED,
+      created_by TEXT AS (record ->> 'createdBy') STORED,
+      deleted INTEGER AS (record ->> 'deleted') STORED
+      ${ownColumns ? `, ${ownColumns}` : ""}
+    );
+    CREATE TRIGGER ${table}_history AFTER UPDATE OF record ON ${table}
+    WHEN old.record ->> 'revision' <> new.record ->> 'revision'
+    BEGIN
+      INSERT INTO history (entity, record) VALUES ('${entity}', old.record) ON CONFLICT DO NOTHING;
+    END`;
+}
 
 const sync = `
   CREATE TABLE settings (name TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
@@ -45,24 +58,24 @@ const sync = `
   );
   CREATE INDEX history_lost ON history (updated_by) WHERE lost`;
 
-const pins = `
-  CREATE TABLE alignments (${RECORD_COLUMNS});
+const pinColumns = `
+  type TEXT AS (record ->> 'type') STORED,
+  lat REAL AS (record ->> 'lat') STORED,
+  lon REAL AS (record ->> 'lon') STORED,
+  result TEXT AS (
+    iif(rolling_check, NULL, coalesce(record ->> '$.gauge.result', record ->> '$.core.result'))
+  ) STORED,
+  test_no INTEGER AS (record ->> '$.gauge.testNo') STORED,
+  is_test INTEGER AS (type IN ('gauge', 'core')) STORED,
+  rolling_check INTEGER AS (coalesce(record ->> '$.gauge.rollingCheck', 0)) STORED,
+  lot TEXT AS (coalesce(record ->> '$.gauge.lot', record ->> '$.core.lot')) STORED,
+  lift TEXT AS (coalesce(record ->> '$.gauge.lift', record ->> '$.core.lift')) STORED,
+  retest_of TEXT AS (coalesce(record ->> '$.gauge.retestOf', record ->> '$.core.retestOf')) STORED`;
 
-  CREATE TABLE pins (
-    ${RECORD_COLUMNS},
-    type TEXT AS (record ->> 'type') STORED,
-    lat REAL AS (record ->> 'lat') STORED,
-    lon REAL AS (record ->> 'lon') STORED,
-    result TEXT AS (
-      iif(rolling_check, NULL, coalesce(record ->> '$.gauge.result', record ->> '$.core.result'))
-    ) STORED,
-    test_no INTEGER AS (record ->> '$.gauge.testNo') STORED,
-    is_test INTEGER AS (type IN ('gauge', 'core')) STORED,
-    rolling_check INTEGER AS (coalesce(record ->> '$.gauge.rollingCheck', 0)) STORED,
-    lot TEXT AS (coalesce(record ->> '$.gauge.lot', record ->> '$.core.lot')) STORED,
-    lift TEXT AS (coalesce(record ->> '$.gauge.lift', record ->> '$.core.lift')) STORED,
-    retest_of TEXT AS (coalesce(record ->> '$.gauge.retestOf', record ->> '$.core.retestOf')) STORED
-  );
+const pins = `
+  ${recordTable("alignments", "alignment")};
+
+  ${recordTable("pins", "pin", pinColumns)};
   CREATE INDEX pins_by_place ON pins (project_id, deleted, lat, lon, result);
   CREATE INDEX pins_by_author ON pins (project_id, deleted, type, created_by, created_at);
   CREATE INDEX pins_by_test_no ON pins (project_id, deleted, test_no);
@@ -74,25 +87,25 @@ const pins = `
     WHERE type = 'core' AND result IS NULL;
   CREATE INDEX pins_by_retest ON pins (retest_of) WHERE retest_of IS NOT NULL;
 
-  CREATE TABLE mixes (${RECORD_COLUMNS});
-  CREATE TABLE shifts (${RECORD_COLUMNS})`;
+  ${recordTable("mixes", "mix")};
+  ${recordTable("shifts", "shift")}`;
+
+const photoColumns = `
+  pin_id TEXT AS (record ->> 'pinId') STORED,
+  note_id TEXT AS (record ->> 'noteId') STORED,
+  taken_at TEXT AS (record ->> 'takenAt') STORED`;
 
 const media = `
-  CREATE TABLE notes (${RECORD_COLUMNS}, pin_id TEXT AS (record ->> 'pinId') STORED);
+  ${recordTable("notes", "note", "pin_id TEXT AS (record ->> 'pinId') STORED")};
   CREATE INDEX notes_by_time ON notes (project_id, deleted, created_at);
   CREATE INDEX notes_by_pin ON notes (pin_id);
 
-  CREATE TABLE photos (
-    ${RECORD_COLUMNS},
-    pin_id TEXT AS (record ->> 'pinId') STORED,
-    note_id TEXT AS (record ->> 'noteId') STORED,
-    taken_at TEXT AS (record ->> 'takenAt') STORED
-  );
+  ${recordTable("photos", "photo", photoColumns)};
   CREATE INDEX photos_by_time ON photos (project_id, deleted, taken_at);
   CREATE INDEX photos_by_pin ON photos (pin_id);
   CREATE INDEX photos_by_note ON photos (note_id);
 
-  CREATE TABLE documents (${RECORD_COLUMNS}, keep_offline INTEGER NOT NULL DEFAULT 0);
+  ${recordTable("documents", "document", "keep_offline INTEGER NOT NULL DEFAULT 0")};
 
   CREATE TABLE uploads (
     path TEXT PRIMARY KEY NOT NULL,
@@ -109,18 +122,26 @@ const media = `
     SELECT entity_id, project_id, last_error FROM outbox
     UNION ALL SELECT record_id, project_id, last_error FROM uploads`;
 
+const messageColumns = `
+  announced INTEGER NOT NULL DEFAULT 0,
+  -- Set at a restore, which makes the read marks meaningless.
+  was_read INTEGER NOT NULL DEFAULT 0,
+  recipient_id TEXT AS (record ->> 'recipientId') STORED,
+  -- Empty for the channel. For a direct thread, its two people's ids in order.
+  thread TEXT AS (coalesce(min(created_by, recipient_id) || max(created_by, recipient_id), '')) STORED,
+  -- The server's order, with unsent messages last.
+  position INTEGER AS (coalesce(record ->> 'seq', 1 << 40)) STORED`;
+
+const alertColumns = `
+  announced INTEGER NOT NULL DEFAULT 0,
+  is_read INTEGER NOT NULL DEFAULT 0,
+  -- Null until the user has been told, and 'due' until the server knows that.
+  receipt TEXT CHECK (receipt IN ('due', 'sent')),
+  kind TEXT AS (record ->> 'kind') STORED,
+  is_routine INTEGER AS (kind = 'new_pin') STORED`;
+
 const messages = `
-  CREATE TABLE messages (
-    ${RECORD_COLUMNS},
-    announced INTEGER NOT NULL DEFAULT 0,
-    -- Set at a restore, which makes the read marks meaningless.
-    was_read INTEGER NOT NULL DEFAULT 0,
-    recipient_id TEXT AS (record ->> 'recipientId') STORED,
-    -- Empty for the channel. For a direct thread, its two people's ids in order.
-    thread TEXT AS (coalesce(min(created_by, recipient_id) || max(created_by, recipient_id), '')) STORED,
-    -- The server's order, with unsent messages last.
-    position INTEGER AS (coalesce(record ->> 'seq', 1 << 40)) STORED
-  );
+  ${recordTable("messages", "message", messageColumns)};
   CREATE INDEX messages_in_order ON messages (project_id, thread, position);
   CREATE INDEX messages_unannounced ON messages (created_at) WHERE announced = 0;
 
@@ -131,15 +152,7 @@ const messages = `
     PRIMARY KEY (project_id, thread)
   );
 
-  CREATE TABLE alerts (
-    ${RECORD_COLUMNS},
-    announced INTEGER NOT NULL DEFAULT 0,
-    is_read INTEGER NOT NULL DEFAULT 0,
-    -- Null until the user has been told, and 'due' until the server knows that.
-    receipt TEXT CHECK (receipt IN ('due', 'sent')),
-    kind TEXT AS (record ->> 'kind') STORED,
-    is_routine INTEGER AS (kind = 'new_pin') STORED
-  );
+  ${recordTable("alerts", "alert", alertColumns)};
   CREATE INDEX alerts_by_time ON alerts (is_routine, created_at);
   CREATE INDEX alerts_unread ON alerts (is_routine, created_at) WHERE is_read = 0;
   CREATE INDEX alerts_unannounced ON alerts (created_at) WHERE announced = 0;

@@ -20,10 +20,7 @@ const SQL = {
   put: (table: string) => `
     INSERT INTO ${table} (id, record) SELECT value ->> 'id', value FROM json_each(?) WHERE true
     ON CONFLICT (id) DO UPDATE SET record = excluded.record`,
-  keepReplaced: (table: string) => `
-    INSERT OR IGNORE INTO history (entity, record)
-    SELECT ?, record FROM json_each(?) AS incoming CROSS JOIN ${table} ON ${table}.id = incoming.key
-    WHERE record ->> 'revision' <> incoming.value`,
+
   remove: (table: string) => `DELETE FROM ${table} WHERE id = ?`,
   removeSynced: (table: string) =>
     `DELETE FROM ${table} WHERE project_id = ? AND id NOT IN (SELECT id FROM unsent)`,
@@ -57,10 +54,8 @@ export function listRecordsUpdatedBy(
   return queryRecords(sql, SQL.updatedBy(TABLES[entity]), [userId]);
 }
 
-/** A version that is replaced moves to the history. */
+/** A trigger moves each version that is replaced to the history. */
 export async function putRecords(sql: Sql, entity: Entity, records: Envelope[]): Promise<void> {
-  const revisions = Object.fromEntries(records.map((record) => [record.id, record.revision]));
-  await sql.run(SQL.keepReplaced(TABLES[entity]), [entity, JSON.stringify(revisions)]);
   await sql.run(SQL.put(TABLES[entity]), [JSON.stringify(records)]);
 }
 
