@@ -67,7 +67,7 @@ module.exports = defineConfig(
   forbid(["server/routes/**"], [DEV, MOBILE, SQL]),
   forbid(["mobile/**"], [...ON_THE_PHONE, DEVICE]),
   forbid(["mobile/index.ts", "mobile/device/**"], ON_THE_PHONE),
-  forbid(["mobile/app.config.ts"], [DEV, SERVER]),
+  forbid(["mobile/app.config.ts", "mobile/cutIconFont.ts"], [DEV, SERVER]),
   forbid(["mobile/services/**"], [...ON_THE_PHONE, DEVICE, REACT, STORE, SCREENS]),
   forbid(["mobile/components/**"], [...ON_THE_PHONE, DEVICE, STORE, SCREENS, STORAGE]),
   forbid(["mobile/{screens,navigation,hooks}/**"], [...ON_THE_PHONE, DEVICE, STORAGE]),

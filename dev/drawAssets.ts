@@ -1,7 +1,7 @@
-import glyphs from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json";
 import { readFileSync } from "node:fs";
 import path from "node:path";
 import type { Page } from "playwright-core";
+import glyphs from "../mobile/assets/icons/glyphs.json";
 import { MARK_PATH } from "../mobile/constants/mark";
 import { PIN_ICONS } from "../mobile/constants/pins";
 import { palette, TOUCH_SIZE } from "../mobile/constants/theme";
@@ -10,8 +10,7 @@ import { launchChromium } from "./browser/chromium";
 import { drawSampleFiles } from "./sampleJob/drawings";
 
 const ASSETS = path.join(__dirname, "../mobile/assets");
-const FONT =
-  require.resolve("@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf");
+const FONT = path.join(ASSETS, "icons/icons.ttf");
 
 function mark(colour: string, share: number): string {
   const inset = 50 * (1 - share);

@@ -1,8 +1,14 @@
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import createIconSet from "@expo/vector-icons/createIconSet";
 import type { ReactNode } from "react";
+import glyphs from "../assets/icons/glyphs.json";
+import font from "../assets/icons/icons.ttf";
+import type { IconName } from "../constants/icons";
 import { palette, type Colour } from "../constants/theme";
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type { IconName };
+
+// `npm run icons` writes both files, as does every install.
+const Glyph = createIconSet(glyphs satisfies Record<IconName, number>, "tackline-icons", font);
 
 interface Props {
   name: IconName;
@@ -12,5 +18,5 @@ interface Props {
 
 /** Screen readers skip it: the control or text beside it carries the meaning. */
 export function Icon({ name, colour = "ink", size = 26 }: Props): ReactNode {
-  return <MaterialCommunityIcons name={name} color={palette[colour]} size={size} aria-hidden />;
+  return <Glyph name={name} color={palette[colour]} size={size} aria-hidden />;
 }

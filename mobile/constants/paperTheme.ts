@@ -1,10 +1,11 @@
-import { MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { DefaultTheme, type MD3Theme } from "react-native-paper";
 import { palette } from "./theme";
 
+// `DefaultTheme` is `MD3LightTheme`. Imported by that name, it brings all of Paper into the bundle.
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: palette.action,
     error: palette.fail,
     background: palette.page,
@@ -14,7 +15,7 @@ export const paperTheme: MD3Theme = {
     onSurfaceVariant: palette.muted,
     outline: palette.outline,
     elevation: {
-      ...MD3LightTheme.colors.elevation,
+      ...DefaultTheme.colors.elevation,
       level2: palette.surface,
       level3: palette.surface,
     },

@@ -1,5 +1,5 @@
-import type { IconName } from "../components/Icon";
 import type { PinFace } from "../types/map";
+import type { IconName } from "./icons";
 
 export const PIN_ICONS: Record<PinFace, IconName> = {
   poi: "map-marker",
