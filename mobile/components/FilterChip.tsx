@@ -7,13 +7,23 @@ import { Touchable } from "./Touchable";
 
 interface Props extends AccessibilityProps {
   label: string;
-  icon: IconName;
+  icon?: IconName;
+  trailingIcon?: IconName;
   /** It is narrowing the list. */
   isOn?: boolean;
   onPress(): void;
 }
 
-export function FilterChip({ label, icon, isOn, onPress, ...accessibility }: Props): ReactNode {
+const ICON_SIZE = 20;
+
+export function FilterChip({
+  label,
+  icon,
+  trailingIcon,
+  isOn,
+  onPress,
+  ...accessibility
+}: Props): ReactNode {
   const colour = isOn ? "surface" : "ink";
   return (
     <Touchable
@@ -21,22 +31,21 @@ export function FilterChip({ label, icon, isOn, onPress, ...accessibility }: Pro
       style={[styles.chip, isOn && styles.on]}
       {...accessibility}
     >
-      <Icon name={icon} colour={colour} size={20} />
+      {icon && <Icon name={icon} colour={colour} size={ICON_SIZE} />}
       <AppText colour={colour} style={styles.label}>
         {label}
       </AppText>
+      {trailingIcon && <Icon name={trailingIcon} colour={colour} size={ICON_SIZE} />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   chip: {
-    flexGrow: 1,
-    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: space.tight,
-    paddingHorizontal: space.medium,
+    paddingHorizontal: space.small,
     backgroundColor: palette.surface,
     borderColor: palette.outline,
     borderWidth: 1,

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { FilterChip } from "../../components/FilterChip";
 import { space } from "../../constants/theme";
 import { filterLabel } from "../../services/labels/filterLabels";
@@ -14,8 +14,6 @@ interface Props {
   onChange(changes: TestFilter): void;
 }
 
-const BY_NAME = ["lot", "lift"] as const;
-
 export function TestFilters({ view, filter, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const [choosing, setChoosing] = useState<FilterName | null>(null);
@@ -27,30 +25,33 @@ export function TestFilters({ view, filter, onChange }: Props): ReactNode {
     onChange({ [name]: value });
   }
 
+  function dropDown(name: "lot" | "lift", title: string): ReactNode {
+    const isOn = filter[name] !== undefined;
+    return (
+      <FilterChip
+        label={isOn ? filterLabel(name, filter[name]) : title}
+        trailingIcon="menu-down"
+        isOn={isOn}
+        onPress={() => setChoosing(name)}
+      />
+    );
+  }
+
   return (
-    <View style={styles.rows}>
-      <View style={styles.chips}>
+    <>
+      <ScrollView horizontal style={styles.edgeToEdge} contentContainerStyle={styles.chips}>
         <FilterChip icon="calendar" label={shiftLabel} onPress={() => setChoosing("day")} />
+        {dropDown("lot", t("test.lot"))}
         <FilterChip
           role="checkbox"
           aria-checked={onlyOpenFailures}
-          icon={onlyOpenFailures ? "checkbox-marked" : "checkbox-blank-outline"}
+          icon={onlyOpenFailures ? "check" : undefined}
           label={t("tests.failing")}
           isOn={onlyOpenFailures}
           onPress={() => onChange({ onlyOpenFailures: !onlyOpenFailures })}
         />
-      </View>
-      <View style={styles.chips}>
-        {BY_NAME.map((name) => (
-          <FilterChip
-            key={name}
-            icon="filter-variant"
-            label={filterLabel(name, filter[name])}
-            isOn={filter[name] !== undefined}
-            onPress={() => setChoosing(name)}
-          />
-        ))}
-      </View>
+        {dropDown("lift", t("field.lift"))}
+      </ScrollView>
       {choosing && (
         <FilterDialog
           view={view}
@@ -60,11 +61,12 @@ export function TestFilters({ view, filter, onChange }: Props): ReactNode {
           onClose={() => setChoosing(null)}
         />
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  rows: { gap: space.small },
-  chips: { flexDirection: "row", gap: space.small },
+  // A chip that the screen's edge cuts shows that the row scrolls.
+  edgeToEdge: { marginHorizontal: -space.large },
+  chips: { gap: space.small, paddingHorizontal: space.large },
 });
