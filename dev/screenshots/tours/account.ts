@@ -3,7 +3,7 @@ import type { Tour } from "../tour";
 
 export const account: Tour = {
   role: "admin",
-  async walk(page, { common, admin, members, settings, password, signIn }, shoot) {
+  async walk(page, { common, admin, error, members, settings, password, signIn }, shoot) {
     await tap(page, common.menu, admin.title);
     await shoot("admin-projects");
     await tap(page, "Route 6 overlay");
@@ -37,5 +37,10 @@ export const account: Tour = {
     await fill(page, { [signIn.email]: "sam@elsewhere.test" });
     await tap(page, signIn.sendCode);
     await shoot("sign-in-refused");
+
+    await page.evaluate(() => localStorage.setItem("account", "unreadable"));
+    await page.reload();
+    await shown(page, error.storage).waitFor();
+    await shoot("storage-error");
   },
 };
