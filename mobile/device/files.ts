@@ -3,6 +3,9 @@ import type { Files } from "../types/media";
 
 // Not the whole cache, which also holds the fonts that are in use.
 const CACHES_OF_USER_FILES = [
+  // The recorder's folder on Android, and on iOS.
+  "Audio",
+  "ExpoAudio",
   "Camera",
   "DocumentPicker",
   "ImageManipulator",

@@ -49,7 +49,8 @@ export function useRecorder(onRecorded: (recorded: Recorded) => Promise<void>): 
     if (!running) return;
     setProgress(null);
     try {
-      const seconds = Math.ceil((running.elapsedMs() ?? progress?.ms ?? 0) / 1000);
+      // Under half a second holds no word, and on Android may not be a file that plays.
+      const seconds = Math.round((running.elapsedMs() ?? progress?.ms ?? 0) / 1000);
       const uri = await running.stop();
       if (seconds > 0)
         await onRecorded({ uri, durationSec: Math.min(seconds, limits.voiceSeconds) });
@@ -72,10 +73,10 @@ export function useRecorder(onRecorded: (recorded: Recorded) => Promise<void>): 
     () => (progress ? clock.after(TICK_MS, () => handleTick(progress.running)) : undefined),
     [clock, progress],
   );
-  useEffect(
-    () => (isRunning && isOnScreen ? () => void handleLeave() : undefined),
-    [isRunning, isOnScreen],
-  );
+  // Android runs no timer in the background, so this cannot wait for the next tick.
+  useEffect(() => {
+    if (isRunning && !isOnScreen) void handleLeave();
+  }, [isRunning, isOnScreen]);
   useEffect(() => () => void handleLeave(), []);
 
   return { seconds: progress && Math.floor(progress.ms / 1000), isDenied, start, finish };

@@ -21,7 +21,7 @@ export interface Files {
   move(from: string, to: string): Promise<void>;
   /** Does nothing if it is gone already. */
   remove(path: string): Promise<void>;
-  /** Removes what pickers, the camera and shared reports have left in the cache. */
+  /** Removes what pickers, the camera, the recorder and shared reports have left in the cache. */
   clearCache(): Promise<void>;
   /** A multipart body whose `file` part is this file. */
   formWith(path: string, name: string, mime: string): Promise<FormData>;
