@@ -1,5 +1,6 @@
 import { spawn, type ChildProcess } from "node:child_process";
 import path from "node:path";
+import { EXPO_CLI, UNATTENDED_EXPO } from "./expoCli";
 import { SAMPLE_PASSWORD, samplePeople } from "./sampleJob/people";
 import { buildSampleServer } from "./sampleJob/server";
 
@@ -12,14 +13,12 @@ const lanHost = process.env.TACKLINE_LAN_HOST;
 const host = lanHost ?? "localhost";
 
 function startExpo(project: string, options: string[]): ChildProcess {
-  const child = spawn(process.execPath, [require.resolve("expo/bin/cli"), "start", ...options], {
+  const child = spawn(process.execPath, [EXPO_CLI, "start", ...options], {
     cwd: path.join(__dirname, "..", project),
     stdio: ["ignore", "inherit", "inherit"],
     env: {
       ...process.env,
-      EXPO_OFFLINE: "1",
-      EXPO_NO_TELEMETRY: "1",
-      EXPO_UNSTABLE_HEADLESS: "1",
+      ...UNATTENDED_EXPO,
       EXPO_NO_TYPESCRIPT_SETUP: "1",
       BROWSER: "none",
       REACT_NATIVE_PACKAGER_HOSTNAME: host,

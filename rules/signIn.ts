@@ -13,7 +13,7 @@ export const codeSignIn = z.object({
   code: z
     .string()
     .trim()
-    .regex(/^\d{6}$/),
+    .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`)),
 });
 
 export const passwordSignIn = z.object({

@@ -4,6 +4,7 @@ import { execFile } from "node:child_process";
 import { mkdir, mkdtemp, rm } from "node:fs/promises";
 import path from "node:path";
 import { promisify } from "node:util";
+import { EXPO_CLI, UNATTENDED_EXPO } from "../expoCli";
 
 export interface ServedPreview {
   url: string;
@@ -18,23 +19,13 @@ export async function servePreview(): Promise<ServedPreview> {
   const root = await mkdtemp(path.join(PROJECT, "dist", "preview-"));
   await promisify(execFile)(
     process.execPath,
-    [
-      require.resolve("expo/bin/cli"),
-      "export",
-      "--platform",
-      "web",
-      "--no-minify",
-      "--output-dir",
-      root,
-    ],
+    [EXPO_CLI, "export", "--platform", "web", "--no-minify", "--output-dir", root],
     {
       cwd: PROJECT,
       env: {
         ...process.env,
         NODE_ENV: "production",
-        EXPO_OFFLINE: "1",
-        EXPO_NO_TELEMETRY: "1",
-        EXPO_UNSTABLE_HEADLESS: "1",
+        ...UNATTENDED_EXPO,
       },
     },
   );

@@ -5,13 +5,9 @@ import type { Switches } from "./switches";
 export function fakeDictation(switches: Switches): Dictation {
   return {
     async start(_languageTag, hasSignal, { onPhrase, onEnd }) {
-      const problem = switches.get().microphoneAllowed
-        ? hasSignal
-          ? null
-          : "unavailable"
-        : "denied";
-      if (problem) {
-        onEnd(problem);
+      const { microphoneAllowed } = switches.get();
+      if (!microphoneAllowed || !hasSignal) {
+        onEnd(microphoneAllowed ? "unavailable" : "denied");
         return () => undefined;
       }
       onPhrase("Cold joint", false);

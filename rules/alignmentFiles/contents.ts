@@ -1,12 +1,11 @@
 import type { LatLon } from "../stationing/geodesy";
 import type { Vertex } from "../stationing/vertices";
-import type { StationUnit } from "../units";
+import { metresPer, type StationUnit } from "../units";
 
 export type GridUnit = "m" | "ft" | "us-ft";
 
 export const metresPerGridUnit: Record<GridUnit, number> = {
-  m: 1,
-  ft: 0.3048,
+  ...metresPer,
   "us-ft": 1200 / 3937,
 };
 
