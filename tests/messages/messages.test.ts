@@ -151,13 +151,25 @@ test("reading the channel leaves a direct thread unread", async () => {
   expect(await unreadOn(foreman)).toBe(1);
 });
 
-test("a direct message's photo opens on its recipient's phone, and on no third", async () => {
-  const { job, crew, foreman } = await crewAndForeman(server);
-  const photo = await crew.dispatch(keepLibraryPicture());
-  await say(crew, "", job.foreman, photo);
-  await syncEverything(crew);
-  const office = await teammateOf(crew, "office");
+describe("a direct message's photo", () => {
+  async function sentToTheForeman() {
+    const { job, crew, foreman } = await crewAndForeman(server);
+    const photo = await crew.dispatch(keepLibraryPicture());
+    await say(crew, "", job.foreman, photo);
+    await syncEverything(crew);
+    return { crew, foreman, photo };
+  }
 
-  expect(await foreman.dispatch(fetchMedia(photoPath(photo.id)))).toContain(photo.id);
-  expect(await office.dispatch(fetchMedia(photoPath(photo.id)))).toBeNull();
+  test("opens on its recipient's phone", async () => {
+    const { foreman, photo } = await sentToTheForeman();
+
+    expect(await foreman.dispatch(fetchMedia(photoPath(photo.id)))).toContain(photo.id);
+  });
+
+  test("opens on no third phone", async () => {
+    const { crew, photo } = await sentToTheForeman();
+    const office = await teammateOf(crew, "office");
+
+    expect(await office.dispatch(fetchMedia(photoPath(photo.id)))).toBeNull();
+  });
 });

@@ -46,7 +46,7 @@ test("a new document is silent", async () => {
   expect(trayOf(crew)).toEqual(["quiet: New document: Sheet 4"]);
 });
 
-test("each thread has one notification, of its newest message, and its author has none", async () => {
+test("each thread has one notification, of its newest message", async () => {
   const { job, crew, foreman } = await crewAndForeman(server);
 
   await say(crew, "One");
@@ -55,6 +55,14 @@ test("each thread has one notification, of its newest message, and its author ha
   await deliver(crew, foreman);
 
   expect(trayOf(foreman)).toEqual(["messages: Cora Crew: For you", "messages: Cora Crew: Two"]);
+});
+
+test("a message makes no notification for its author", async () => {
+  const { crew, foreman } = await crewAndForeman(server);
+
+  await say(crew, "For all");
+  await deliver(crew, foreman);
+
   expect(trayOf(crew)).toEqual([]);
 });
 
