@@ -100,10 +100,10 @@ async function takePage(context: SyncContext, page: PullPage): Promise<boolean> 
   return shouldPush;
 }
 
-async function fetchPage(api: Api, since: string, limit: number): Promise<PackedPage> {
+async function fetchPage(api: Api, since: string, limit: number): Promise<PullPage> {
   const page = await api.get<PackedPage>("/sync/pull", { since, limit });
   if (typeof page.since !== "string") throw new NoSignalError("Not a reply to a pull");
-  return page;
+  return unpackPage(page);
 }
 
 /** Pulls to the end, storing each page with its cursor. True if there is now more to push. */
@@ -111,14 +111,14 @@ export async function pullChanges(context: SyncContext, limit: number): Promise<
   const { api, database } = context;
   let shouldPush = false;
   const since = (await getSetting(database, "since")) ?? "";
-  let coming: Promise<PackedPage> | null = fetchPage(api, since, Math.min(limit, FIRST_PAGE));
+  let coming: Promise<PullPage> | null = fetchPage(api, since, Math.min(limit, FIRST_PAGE));
   while (coming) {
-    const page: PackedPage = await coming;
+    const page: PullPage = await coming;
     // The next page travels while this one is stored. If it fails, that is seen in its turn.
     coming = page.more ? fetchPage(api, page.since, limit) : null;
     coming?.catch(() => undefined);
 
-    if (await takePage(context, unpackPage(page))) shouldPush = true;
+    if (await takePage(context, page)) shouldPush = true;
   }
   return shouldPush;
 }

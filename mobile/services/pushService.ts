@@ -1,4 +1,4 @@
-import { referencesOf, toColumn, type PushReply, type PushResult } from "@tackline/rules";
+import { packItems, referencesOf, type PushReply, type PushResult } from "@tackline/rules";
 import { NoSignalError } from "./api";
 import type { Sql } from "./database";
 import { countAttempt, failItem, listOutbox, removeItems, type OutboxItem } from "./outboxService";
@@ -51,7 +51,7 @@ async function send(context: SyncContext, batch: OutboxItem[]): Promise<PushResu
 
     const { results } = await api.send<Partial<PushReply>>("POST", "/sync/push", {
       sentAt,
-      items: toColumn(items),
+      items: packItems(items),
     });
     if (results?.length !== items.length) throw new NoSignalError("Not a reply to a push");
     return results;

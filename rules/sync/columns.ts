@@ -45,10 +45,9 @@ export function fromColumn(column: Column): unknown[] {
   if (Array.isArray(column)) return column;
   if ("times" in column) return Array(column.times).fill(column.value);
 
-  const blank = Object.fromEntries(Object.keys(column.fields).map((name) => [name, null]));
   const nullsAt = new Set(column.nullsAt);
   const values = Array.from({ length: column.length }, (_, index): Fields | null =>
-    nullsAt.has(index) ? null : { ...blank },
+    nullsAt.has(index) ? null : {},
   );
   const objects = values.filter((value) => value !== null);
   for (const [name, field] of Object.entries(column.fields)) {

@@ -10,11 +10,13 @@ export interface PackedPage extends Omit<PullPage, "records"> {
 
 /** Most records are never edited, so their one time is sent once. */
 function pack(records: Envelope[]): Column {
-  return toColumn(
-    records.map((record) =>
-      record.updatedAt === record.createdAt ? { ...record, updatedAt: "" } : record,
-    ),
-  );
+  const column = toColumn(records);
+  if ("fields" in column) {
+    column.fields.updatedAt = toColumn(
+      records.map(({ createdAt, updatedAt }) => (updatedAt === createdAt ? "" : updatedAt)),
+    );
+  }
+  return column;
 }
 
 function unpack(column: Column): Envelope[] {

@@ -77,12 +77,14 @@ export function readPush(request: PushRequest, now: number): ReadItem[] {
     if (!item.success) return unreadable(sent, item.error);
     const { entity, op, resent } = item.data;
 
-    const payload = payloads[entity].safeParse(item.data.payload);
+    const payload = payloads[entity].safeParse(
+      Object.assign(Object(item.data.payload), { revision: sent.id }),
+    );
     if (!payload.success) return unreadable(sent, payload.error);
 
     const correctionMs = resent ? 0 : clockErrorMs;
     const record = payload.data;
-    record.revision = sent.id;
+
     record.createdAt = corrected(record.createdAt, correctionMs, now);
     record.updatedAt = corrected(record.updatedAt, correctionMs, now);
     return { id: sent.id, entity, op, record, resent };

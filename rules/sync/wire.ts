@@ -4,9 +4,9 @@ import { limits } from "../limits";
 import type { Envelope } from "../records/envelope";
 import type { Entity, Records } from "../records/kinds";
 import type { Refusal } from "../refusals";
+import { toColumn, type Column } from "./columns";
 import { sentColumn } from "./sentColumn";
 
-export { toColumn } from "./columns";
 export * from "./cursor";
 export * from "./offers";
 export * from "./packedPage";
@@ -22,6 +22,11 @@ export interface PushItem {
   payload: Envelope;
   /** Set on work that is sent again after a restore: its times are already the server's. */
   resent?: boolean;
+}
+
+/** The server takes each revision from its item's id, so it is not sent twice. */
+export function packItems(items: PushItem[]): Column {
+  return toColumn(items.map((item) => ({ ...item, payload: { ...item.payload, revision: null } })));
 }
 
 /** Items are checked one by one, so that a bad one fails alone. */

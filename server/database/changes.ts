@@ -39,9 +39,14 @@ async function readRange(pool: Pool, { projectId, from, to }: ChangeRange): Prom
 }
 
 const readRangeOnce = gathered((pool, ranges: ChangeRange[]) => {
-  const reads: Record<string, Promise<Change[]>> = {};
+  const reads = new Map<string, Promise<Change[]>>();
   return Promise.all(
-    ranges.map((range) => (reads[JSON.stringify(range)] ??= readRange(pool, range))),
+    ranges.map((range) => {
+      const key = JSON.stringify(range);
+      const read = reads.get(key) ?? readRange(pool, range);
+      reads.set(key, read);
+      return read;
+    }),
   );
 });
 
