@@ -45,6 +45,8 @@ const namesItsRecord = z.object({ payload: z.object({ id }) });
 
 // A smaller difference is more likely the request's time on a slow link than a wrong clock.
 const CLOCK_TOLERANCE_MS = 30_000;
+// To the millisecond, as every stored time is.
+const TIME_LENGTH = "2027-06-09T03:00:00.000Z".length;
 
 export function invalidValue(error: z.ZodError): Refusal {
   return { code: "invalid", field: error.issues[0]?.path.join(".") };
@@ -55,8 +57,10 @@ export function isEdit(item: ReadItem): item is Edit {
 }
 
 function corrected(time: string, correctionMs: number, now: number): string {
-  const serverTime = Date.parse(time) + correctionMs;
-  return new Date(Math.min(Math.max(serverTime, 0), now)).toISOString();
+  const phoneTime = Date.parse(time);
+  const serverTime = Math.min(Math.max(phoneTime + correctionMs, 0), now);
+  const isRight = serverTime === phoneTime && time.length === TIME_LENGTH;
+  return isRight ? time : new Date(serverTime).toISOString();
 }
 
 function unreadable(item: { id: string }, error: z.ZodError): UnreadableItem {

@@ -1,7 +1,7 @@
 import { audienceOf, type Entity, type Envelope, type PastVersion } from "@tackline/rules";
 import type { Sql } from "./pool";
 import type { Sequenced } from "./records";
-import { pluck, upsert } from "./upsert";
+import { pluck, upsert } from "./writeRows";
 
 const SQL = {
   ofRecords: "SELECT record FROM history WHERE entity = $1 AND record_id = ANY($2)",

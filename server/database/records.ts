@@ -2,13 +2,17 @@ import type { Entity, Envelope, Records, Reference } from "@tackline/rules";
 import type { Sql } from "./pool";
 import { recordTables } from "./recordTables";
 import { ENVELOPE_FIELDS, recordJson } from "./tableSql";
-import { pluck, upsert, type Row } from "./upsert";
+import { insert, pluck, upsert, type Row } from "./writeRows";
 
 /** With its place in the project's order of changes. */
 export type Sequenced<T> = T & { seq: number };
 
 /** A null audience is every member of the project. */
-export type StoredRecord = Sequenced<{ record: Envelope; audience: string[] | null }>;
+export type StoredRecord = Sequenced<{
+  record: Envelope;
+  isNew: boolean;
+  audience: string[] | null;
+}>;
 
 /** A record, and how one user stands to its project. */
 export interface RecordStanding {
@@ -60,9 +64,11 @@ export async function storeRecords(
     Object(types.map((type) => record[type]).find(Boolean)),
   );
 
-  await upsert(sql, name, ["id"], {
+  const lists = {
     ...pluck(records, [...ENVELOPE_FIELDS, ...fields]),
     ...pluck(theirDetails, Object.values(details).flat()),
     ...pluck(stored, ["seq", "audience"]),
-  });
+  };
+  if (stored.every(({ isNew }) => isNew)) await insert(sql, name, lists);
+  else await upsert(sql, name, ["id"], lists);
 }

@@ -36,12 +36,18 @@ export async function storeChanges(
 ): Promise<void> {
   if (changes.length === 0) return;
   const rows = [
-    ...changes.map(({ entity, after: { current } }) => ({
+    ...changes.map(({ entity, before, after: { current } }) => ({
       entity,
       record: current,
+      isNew: !before,
       audience: audienceOf(entity, current),
     })),
-    ...alerts.map(({ alert, userIds }) => ({ entity: "alert", record: alert, audience: userIds })),
+    ...alerts.map(({ alert, userIds }) => ({
+      entity: "alert",
+      record: alert,
+      isNew: true,
+      audience: userIds,
+    })),
   ];
   let seq = project.seq;
 
@@ -56,7 +62,7 @@ export async function storeChanges(
     await storeRecords(
       sql,
       entity,
-      ofKind.map(({ record, audience }) => ({ record, audience, seq: ++seq })),
+      ofKind.map(({ record, isNew, audience }) => ({ record, isNew, audience, seq: ++seq })),
     );
   }
   await advanceCounter(sql, project.id, seq);

@@ -22,14 +22,28 @@ function toJson(lists: Lists): [common: string, rows: string] {
   return [JSON.stringify(common), JSON.stringify(rows)];
 }
 
-/** Inserts or replaces all the rows in one statement. Only names from our own source enter the SQL. */
+function columnsOf(lists: Lists): string[] {
+  return Object.keys(lists).map((field) => `"${columnOf(field)}"`);
+}
+
+/** Takes all the rows at once. Only names from our own source enter the SQL. */
+function insertion(table: string, lists: Lists): string {
+  const columns = columnsOf(lists).join(", ");
+  return `
+    INSERT INTO ${table} (${columns})
+    SELECT ${columns} FROM json_populate_recordset(json_populate_record(NULL::${table}, $1), $2)`;
+}
+
+export async function insert(sql: Sql, table: string, lists: Lists): Promise<void> {
+  await sql.query({ name: `insert ${table}`, text: insertion(table, lists) }, toJson(lists));
+}
+
+/** Replaces the rows that are there already. */
 export async function upsert(sql: Sql, table: string, key: string[], lists: Lists): Promise<void> {
-  const columns = Object.keys(lists).map((field) => `"${columnOf(field)}"`);
-  const text = `
-    INSERT INTO ${table} (${columns.join(", ")})
-    SELECT ${columns.join(", ")}
-    FROM json_populate_recordset(json_populate_record(NULL::${table}, $1), $2)
+  const text = `${insertion(table, lists)}
     ON CONFLICT (${key.map(columnOf).join(", ")})
-    DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join(", ")}`;
+    DO UPDATE SET ${columnsOf(lists)
+      .map((column) => `${column} = excluded.${column}`)
+      .join(", ")}`;
   await sql.query({ name: `upsert ${table}`, text }, toJson(lists));
 }
