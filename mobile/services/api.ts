@@ -18,6 +18,8 @@ export { NoSignalError, TimeoutError };
 export interface Api {
   get<T>(path: string, params?: object): Promise<T>;
   send<T>(method: "POST" | "PUT" | "DELETE", path: string, body?: object): Promise<T>;
+  /** Adds `sentAt` afresh to each try. The server would take a stale one for a wrong clock. */
+  postWithTime<T>(path: string, body: object): Promise<T>;
   has(file: MediaFile): Promise<boolean>;
   upload(path: string, form: FormData, onProgress: (progress: Transfer) => void): Promise<void>;
   /** `save` writes the file straight to disk, which axios cannot. */
@@ -89,9 +91,9 @@ export function createApi({ network, clock }: Device, credentials?: Credentials)
     );
   }
 
-  async function call<T>(config: AxiosRequestConfig): Promise<T> {
-    const response = await tryOnce(config).catch((error) => {
-      if (error instanceof TimeoutError) return tryOnce(config);
+  async function call<T>(request: () => AxiosRequestConfig): Promise<T> {
+    const response = await tryOnce(request()).catch((error) => {
+      if (error instanceof TimeoutError) return tryOnce(request());
       throw error;
     });
     if (response.status === refusalStatus.signedOut) credentials?.onRefused?.();
@@ -107,12 +109,17 @@ export function createApi({ network, clock }: Device, credentials?: Credentials)
   }
 
   return {
-    get: (url, params) => call({ url, params }),
-    send: (method, url, body = {}) => call({ method, url, ...encodeBody(body) }),
+    get: (url, params) => call(() => ({ url, params })),
+    send: (method, url, body = {}) => call(() => ({ method, url, ...encodeBody(body) })),
+    postWithTime: (url, body) =>
+      call(() => {
+        const sentAt = new Date(clock.now()).toISOString();
+        return { method: "POST", url, ...encodeBody({ ...body, sentAt }) };
+      }),
     has,
     serverNow: () => clock.now() + clockBehindMs,
     async upload(path, data, onProgress) {
-      const { remotePath } = await call<{ remotePath?: string }>({
+      const { remotePath } = await call<{ remotePath?: string }>(() => ({
         method: "POST",
         url: "/media",
         data,
@@ -120,7 +127,7 @@ export function createApi({ network, clock }: Device, credentials?: Credentials)
         headers: { "content-type": "multipart/form-data" },
         onUploadProgress: ({ loaded, total = 0 }) =>
           onProgress({ doneBytes: loaded, totalBytes: total }),
-      });
+      }));
       if (remotePath !== path) throw new NoSignalError("Not a reply to an upload");
     },
     download: (path, save, onProgress) =>

@@ -35,7 +35,7 @@ function firstBatch(items: OutboxItem[], size: number): OutboxItem[] {
 }
 
 async function send(context: SyncContext, batch: OutboxItem[]): Promise<PushResult[]> {
-  const { api, clock, database } = context;
+  const { api, database } = context;
   const items = batch.map(({ id, entity, op, payload, resent }) => ({
     id,
     entity,
@@ -44,13 +44,11 @@ async function send(context: SyncContext, batch: OutboxItem[]): Promise<PushResu
     resent,
   }));
   try {
-    const sentAt = new Date(clock.now()).toISOString();
     const lone = items.length === 1 ? items[0] : undefined;
-    const ack = lone?.entity === "message" ? await sendOverSocket(context, lone, sentAt) : null;
+    const ack = lone?.entity === "message" ? await sendOverSocket(context, lone) : null;
     if (ack) return [ack];
 
-    const { results } = await api.send<Partial<PushReply>>("POST", "/sync/push", {
-      sentAt,
+    const { results } = await api.postWithTime<Partial<PushReply>>("/sync/push", {
       items: packItems(items),
     });
     if (results?.length !== items.length) throw new NoSignalError("Not a reply to a push");
@@ -64,16 +62,15 @@ async function send(context: SyncContext, batch: OutboxItem[]): Promise<PushResu
   }
 }
 
-async function storeResults(sql: Sql, results: PushResult[]): Promise<void> {
-  // A version that lost is on the server too. The next pull brings it back, marked as a conflict.
-  const stored = results.filter(({ outcome }) => outcome === "saved" || outcome === "conflict");
-  await removeItems(
-    sql,
-    stored.map(({ id }) => id),
-  );
-  for (const result of results) {
-    if (result.outcome === "refused") await failItem(sql, result.id, result.refusal);
+async function storeResults(sql: Sql, batch: OutboxItem[], results: PushResult[]): Promise<void> {
+  const storedIds: string[] = [];
+  for (const [index, { id }] of batch.entries()) {
+    const result = results[index];
+    if (result?.outcome === "refused") await failItem(sql, id, result.refusal);
+    // A version that lost is on the server too. The next pull brings it back, marked as a conflict.
+    if (result?.outcome === "saved" || result?.outcome === "conflict") storedIds.push(id);
   }
+  await removeItems(sql, storedIds);
 }
 
 /** Sends the outbox in order until nothing sendable is left. */
@@ -82,7 +79,7 @@ export async function pushOutbox(context: SyncContext, batchSize: number): Promi
   while (waiting.length > 0) {
     const batch = firstBatch(waiting, batchSize);
     const results = await send(context, batch);
-    await context.database.transaction((sql) => storeResults(sql, results));
+    await context.database.transaction((sql) => storeResults(sql, batch, results));
     context.events.emit({ type: "changed", topics: ["outbox"] });
 
     const hasRefusals = results.some(({ outcome }) => outcome === "refused");

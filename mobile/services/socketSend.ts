@@ -7,16 +7,15 @@ const ACK_WITHIN_MS = 3000;
 export function sendOverSocket(
   { socket, clock }: SyncContext,
   item: PushItem,
-  sentAt: string,
 ): Promise<PushResult | null> {
+  const sentAt = new Date(clock.now()).toISOString();
   return new Promise((resolve) => {
     if (!socket.send({ type: "message.send", sentAt, item: { ...item, entity: "message" } }))
       return resolve(null);
 
     const subscriptions = [
       socket.onFrame(
-        (frame) =>
-          frame.type === "message.ack" && frame.result.id === item.id && settle(frame.result),
+        (frame) => frame.type === "message.ack" && frame.id === item.id && settle(frame.result),
       ),
       socket.onDrop(() => settle(null)),
       clock.after(ACK_WITHIN_MS, () => settle(null)),

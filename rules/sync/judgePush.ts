@@ -33,8 +33,8 @@ export function recordKey(entity: Entity, id: string): string {
   return `${entity}/${id}`;
 }
 
-function refusedResult(id: string, refusal: Refusal): PushResult {
-  return { id, outcome: "refused", status: refusalStatus[refusal.code], refusal };
+function refusedResult(refusal: Refusal): PushResult {
+  return { outcome: "refused", status: refusalStatus[refusal.code], refusal };
 }
 
 function canSee(user: Actor, entity: Entity, record: Envelope): boolean {
@@ -119,12 +119,12 @@ export function judgePush(items: ReadItem[], stored: PushContext): Judgement {
   function judge(item: ReadItem): PushResult {
     if (!isEdit(item)) {
       stuckRecordIds.add(item.recordId);
-      return refusedResult(item.id, item.refusal);
+      return refusedResult(item.refusal);
     }
     const { id, entity, record } = item;
     if (stuckRecordIds.has(record.id) || referencesOf(entity, record).some(neverArrived)) {
       stuckRecordIds.add(record.id);
-      return { id, outcome: "blocked" };
+      return { outcome: "blocked" };
     }
 
     const key = recordKey(entity, record.id);
@@ -132,13 +132,13 @@ export function judgePush(items: ReadItem[], stored: PushContext): Judgement {
     const after = applyEdit(item, lineage, context);
     if (typeof after === "string") {
       stuckRecordIds.add(record.id);
-      return refusedResult(id, { code: after });
+      return refusedResult({ code: after });
     }
     if (after !== lineage) {
       context.lineages.set(key, after);
       changes.set(key, { entity, before: stored.lineages.get(key), after });
     }
-    return { id, outcome: hasLost(after, id) ? "conflict" : "saved" };
+    return { outcome: hasLost(after, id) ? "conflict" : "saved" };
   }
 
   const results = items.map(judge);

@@ -3,6 +3,7 @@ import type { Envelope } from "../records/envelope";
 import { id } from "../records/fields";
 import { entities, kinds, type Entity } from "../records/kinds";
 import type { Refusal } from "../refusals";
+import { wholePayload } from "./packedItems";
 import { operations, type Operation, type PushRequest } from "./wire";
 
 export interface Edit {
@@ -15,7 +16,6 @@ export interface Edit {
 }
 
 export interface UnreadableItem {
-  id: string;
   recordId: string | undefined;
   refusal: Refusal;
 }
@@ -63,9 +63,8 @@ function corrected(time: string, correctionMs: number, now: number): string {
   return isRight ? time : new Date(serverTime).toISOString();
 }
 
-function unreadable(item: { id: string }, error: z.ZodError): UnreadableItem {
+function unreadable(item: unknown, error: z.ZodError): UnreadableItem {
   return {
-    id: item.id,
     recordId: namesItsRecord.safeParse(item).data?.payload.id,
     refusal: invalidValue(error),
   };
@@ -81,9 +80,7 @@ export function readPush(request: PushRequest, now: number): ReadItem[] {
     if (!item.success) return unreadable(sent, item.error);
     const { entity, op, resent } = item.data;
 
-    const payload = payloads[entity].safeParse(
-      Object.assign(Object(item.data.payload), { revision: sent.id }),
-    );
+    const payload = payloads[entity].safeParse(wholePayload(item.data));
     if (!payload.success) return unreadable(sent, payload.error);
 
     const correctionMs = resent ? 0 : clockErrorMs;

@@ -24,6 +24,6 @@ export type PhoneFrame = z.infer<typeof phoneFrame>;
 export type ServerFrame =
   | { type: "pong" }
   | { type: "nudge"; offer?: Offer }
-  | { type: "message.ack"; result: PushResult }
+  | { type: "message.ack"; id: string; result: PushResult }
   | { type: "message.new"; message: Message }
   | { type: "alert.new"; alert: Alert };

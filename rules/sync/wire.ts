@@ -4,11 +4,12 @@ import { limits } from "../limits";
 import type { Envelope } from "../records/envelope";
 import type { Entity, Records } from "../records/kinds";
 import type { Refusal } from "../refusals";
-import { toColumn, type Column } from "./columns";
+
 import { sentColumn } from "./sentColumn";
 
 export * from "./cursor";
 export * from "./offers";
+export * from "./packedItems";
 export * from "./packedPage";
 
 export const operations = ["create", "update", "delete"] as const;
@@ -24,11 +25,6 @@ export interface PushItem {
   resent?: boolean;
 }
 
-/** The server takes each revision from its item's id, so it is not sent twice. */
-export function packItems(items: PushItem[]): Column {
-  return toColumn(items.map((item) => ({ ...item, payload: { ...item.payload, revision: null } })));
-}
-
 /** Items are checked one by one, so that a bad one fails alone. */
 export const pushRequest = z.object({
   sentAt: z.iso.datetime(),
@@ -42,10 +38,11 @@ export type PushRequest = z.infer<typeof pushRequest>;
  * `blocked`: not looked at, because an item that it depends on was refused.
  */
 export type PushResult =
-  | { id: string; outcome: "saved" | "conflict" | "blocked" }
-  | { id: string; outcome: "refused"; status: number; refusal: Refusal };
+  | { outcome: "saved" | "conflict" | "blocked" }
+  | { outcome: "refused"; status: number; refusal: Refusal };
 
 export interface PushReply {
+  /** One for each item, in the items' order. */
   results: PushResult[];
 }
 

@@ -13,5 +13,5 @@ export async function answerFrame(
 
   const { user } = await authenticate(context, token);
   const { results } = await push(context, user, { sentAt: frame.sentAt, items: [frame.item] });
-  return results.map((result) => ({ type: "message.ack", result }));
+  return results.map((result) => ({ type: "message.ack", id: frame.item.id, result }));
 }

@@ -57,8 +57,14 @@ async function storePush(sql: Sql, user: User, items: ReadItem[]): Promise<Store
   return { results: judged.results, raised };
 }
 
-export async function push(context: Context, user: User, request: PushRequest): Promise<PushReply> {
-  const items = readPush(request, Date.now());
+/** `begunAt` is when its first bytes came. On a weak link the last come minutes later. */
+export async function push(
+  context: Context,
+  user: User,
+  request: PushRequest,
+  begunAt: number = Date.now(),
+): Promise<PushReply> {
+  const items = readPush(request, begunAt);
   const { results, raised } = await inTransaction(context.pool, (sql) =>
     storePush(sql, user, items),
   );

@@ -1,3 +1,4 @@
+import { packItems } from "@tackline/rules";
 import { gzipSync } from "node:zlib";
 import { startFakeServer } from "../../dev/fakeServer";
 import { afterThisTest } from "../support/cleanUp";
@@ -116,7 +117,7 @@ describe.each([
     const { crew, reading } = await withReading();
     const { since } = await crew.pull();
 
-    expect(await crew.push(reading)).toEqual([{ id: reading.id, outcome: "saved" }]);
+    expect(await crew.push(reading)).toEqual([{ outcome: "saved" }]);
     expect((await crew.pull({ since })).since).toBe(since);
   });
 
@@ -143,6 +144,19 @@ describe.each([
       { outcome: "blocked" },
       { outcome: "saved" },
     ]);
+  });
+
+  test("refuses only the bad item of a push that comes as columns", async () => {
+    const { job, crew } = await withReading();
+    const items = Array.from({ length: 10 }, () => readingCreation(job.projectId));
+    items[3] = readingCreation(job.projectId, { ...failingReading, wetDensity: 500 });
+    const sentAt = new Date().toISOString();
+
+    const { body } = await crew.call("POST", "/sync/push", { sentAt, items: packItems(items) });
+
+    expect(body.results.map(({ outcome }) => outcome)).toEqual(
+      Array(10).fill("saved").with(3, "refused"),
+    );
   });
 
   test("does not let a crew member edit another's pin", async () => {

@@ -18,6 +18,9 @@ import {
 } from "./support/network";
 import { historyOnServer, recordsOnServer } from "./support/stored";
 
+const THREE_HOURS_MS = 3 * 3_600_000;
+const CORE = { thickness: 2, bulkSG: 2.35, maxSG: 2.5, labStatus: "received", specMinPct: 92 };
+
 const server = serverForThisFile();
 
 async function sendTwiceAtOnce(_request, forward) {
@@ -124,6 +127,35 @@ test("a call that timed out is made again at once", async () => {
   await syncEnded(phone);
 
   expect(await phone.pendingCount()).toBe(0);
+});
+
+test("a shift's backlog of readings, cores and other pins arrives field for field", async () => {
+  const phone = await crewPhone(server);
+  phone.loseSignal();
+  for (const number of [1, 2, 3, 4, 5, 6, 7, 8, 9, 10]) {
+    await phone.saveReading({ ...failingReading, testNo: number });
+    await phone.savePin({ type: "core", core: { ...CORE, coreId: `C-${number}` } });
+    await phone.savePin({ type: "poi", title: `Manhole ${number}` });
+  }
+  const saved = await phone.pins();
+
+  await phone.regainSignal();
+
+  expect(saved).toHaveLength(30);
+  expect(await recordsOnServer(phone.job, "pin")).toEqual(saved);
+});
+
+test("a push that is tried again after hours in a pocket keeps the reading's time", async () => {
+  const phone = await crewPhone(server);
+  const held = holdNext(phone, "/sync/push");
+  phone.clock.skewBy(-THREE_HOURS_MS);
+  const { createdAt } = await phone.saveReading();
+  await held;
+
+  phone.clock.advance(THREE_HOURS_MS);
+  await syncEnded(phone);
+
+  expect(await recordsOnServer(phone.job, "pin")).toMatchObject([{ createdAt }]);
 });
 
 test("after a second timeout the work waits for the backoff", async () => {

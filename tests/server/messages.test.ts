@@ -17,7 +17,7 @@ test("a message sent on the socket is acknowledged", async () => {
   socket.sendMessage(message);
 
   expect(await socket.hear("message.ack")).toEqual([
-    { type: "message.ack", result: { id: message.id, outcome: "saved" } },
+    { type: "message.ack", id: message.id, result: { outcome: "saved" } },
   ]);
 });
 

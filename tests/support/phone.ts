@@ -116,16 +116,14 @@ export class Phone {
     );
   }
 
-  saveReading(gauge = passingReading) {
+  savePin(entries) {
     return this.dispatch(
-      savePin({
-        id: randomUUID(),
-        projectId: this.job.projectId,
-        place: AT_13_50,
-        type: "gauge",
-        gauge,
-      }),
+      savePin({ id: randomUUID(), projectId: this.job.projectId, place: AT_13_50, ...entries }),
     );
+  }
+
+  saveReading(gauge = passingReading) {
+    return this.savePin({ type: "gauge", gauge });
   }
 
   async editPin(id, changes) {
