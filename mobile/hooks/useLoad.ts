@@ -3,7 +3,7 @@ import type { Topic } from "../services/events";
 import type { Thunk } from "../store";
 import { selectChangeCount } from "../store/syncSlice";
 import { showError } from "../store/toastSlice";
-import { useAppDispatch, useAppSelector } from "./useStore";
+import { useAppStore } from "./useStore";
 
 /**
  * Dispatches `load(query)` now, and again whenever the query or one of the topics changes.
@@ -14,12 +14,25 @@ export function useLoad<Query>(
   query: Query | null,
   topics: Topic[],
 ): void {
-  const dispatch = useAppDispatch();
-  const changeCount = useAppSelector((state) => selectChangeCount(state, topics));
+  const store = useAppStore();
   const queryJson = query === null ? null : JSON.stringify(query);
+  const topicsJson = JSON.stringify(topics);
 
   useEffect(() => {
     if (queryJson === null) return;
-    dispatch(load(JSON.parse(queryJson))).catch((error) => dispatch(showError(error)));
-  }, [dispatch, load, queryJson, changeCount]);
+    const thunk = load(JSON.parse(queryJson));
+    const watched: Topic[] = JSON.parse(topicsJson);
+    let changesSeen = -1;
+
+    function loadIfChanged(): void {
+      const changes = selectChangeCount(store.getState(), watched);
+      if (changes <= changesSeen) return;
+      changesSeen = changes;
+      store.dispatch(thunk).catch((error) => store.dispatch(showError(error)));
+    }
+
+    loadIfChanged();
+    // Selecting the count would render the screen once more, with what it already shows.
+    return store.subscribe(loadIfChanged);
+  }, [store, load, queryJson, topicsJson]);
 }
