@@ -8,7 +8,7 @@ import "@formatjs/intl-pluralrules/locale-data/fr.js";
 import "@formatjs/intl-pluralrules/locale-data/pl.js";
 import "@formatjs/intl-pluralrules/locale-data/pt.js";
 import "@formatjs/intl-pluralrules/locale-data/uk.js";
-import { createInstance } from "i18next";
+import { createInstance, type ParseKeys } from "i18next";
 import en from "../locales/en.json";
 import es from "../locales/es.json";
 import fr from "../locales/fr.json";
@@ -28,9 +28,24 @@ void i18n.init({
   lng: "en",
   fallbackLng: "en",
   initAsync: false,
+  // Stated, so that i18next need not guess at them for each key.
+  keySeparator: ".",
+  nsSeparator: false,
   // Text components show text as text, so escaping would only garble it.
   interpolation: { escapeValue: false },
 });
 
+const MOST_REMEMBERED = 2000;
+const remembered = new Map<string, string>();
+
+/** Without a JIT i18next is slow, and a map, a list or a report asks for the same words many times. */
+function translateOnce(key: ParseKeys, values?: Record<string, unknown>): string {
+  const request = `${i18n.language} ${key} ${JSON.stringify(values)}`;
+  const text = remembered.get(request) ?? i18n.t(key, values ?? {});
+  if (remembered.size >= MOST_REMEMBERED) remembered.clear();
+  remembered.set(request, text);
+  return text;
+}
+
 /** For code outside components. Components take `t` from `useTranslation`, which re-renders them. */
-export const { t } = i18n;
+export const t = translateOnce as typeof i18n.t;

@@ -1,25 +1,9 @@
 import { resultOf, type Pin } from "@tackline/rules";
 import type { ClusterMarker, PinMarker } from "../../types/map";
-import { i18n, t } from "../i18n";
+import { t } from "../i18n";
 import { dotted } from "../labels/numberLabels";
 import { outcomeLabel, pinName } from "../labels/pinLabels";
 import type { PinCell } from "../pinService";
-
-// Translating each cluster's label afresh would be a third of the cost of a pan.
-const clusterLabels = new Map<string, string>();
-
-function clusterLabel(count: number, hasFailed: boolean, isPending: boolean): string {
-  const key = `${i18n.language} ${count} ${hasFailed} ${isPending}`;
-  const label =
-    clusterLabels.get(key) ??
-    dotted(
-      t("map.cluster", { count }),
-      hasFailed && t("result.fail"),
-      isPending && t("sync.state.pending"),
-    );
-  clusterLabels.set(key, label);
-  return label;
-}
 
 export function clusterMarker({
   lat,
@@ -37,7 +21,11 @@ export function clusterMarker({
     key: `cluster ${south} ${west} ${count} ${failed} ${pending}`,
     point: { lat, lon },
     bounds: { south, north, west, east },
-    label: clusterLabel(count, failed > 0, pending > 0),
+    label: dotted(
+      t("map.cluster", { count }),
+      failed > 0 && t("result.fail"),
+      pending > 0 && t("sync.state.pending"),
+    ),
     count,
     hasFailed: failed > 0,
     isPending: pending > 0,
