@@ -9,6 +9,7 @@ import { placeLabel } from "../services/labels/placeLabels";
 import { retestOfLabel } from "../services/labels/testLabels";
 import { AppText } from "./AppText";
 import { ListRow } from "./ListRow";
+import { memoByValue } from "./memoByValue";
 import { ResultBadge } from "./ResultBadge";
 
 interface Props {
@@ -17,33 +18,36 @@ interface Props {
   names: Record<string, string>;
   /** Two offline phones can record the same test number. The author tells them apart. */
   showsAuthor: boolean;
-  onPress(): void;
+  onOpenPin(pinId: string): void;
 }
 
-export function TestRow({ entry, stationing, names, showsAuthor, onPress }: Props): ReactNode {
-  const { t } = useTranslation();
-  const { pin, test, standing, retests } = entry;
-  const remarks = dotted(
-    showsAuthor && names[pin.createdBy],
-    retestOfLabel(entry, names),
-    retests.length > 0 && t("retest.done"),
-  );
-  return (
-    <ListRow
-      title={pinName(pin)}
-      detail={[placeLabel(pin, stationing), remarks].filter(Boolean).join("\n")}
-      end={
-        <View style={styles.outcome}>
-          {test.compactionPct !== null && (
-            <AppText size="title">{percentLabel(test.compactionPct)}</AppText>
-          )}
-          <ResultBadge result={test.result} isRollingCheck={standing === "rollingCheck"} />
-        </View>
-      }
-      onPress={onPress}
-    />
-  );
-}
+export const TestRow = memoByValue(
+  "entry",
+  function TestRow({ entry, stationing, names, showsAuthor, onOpenPin }: Props): ReactNode {
+    const { t } = useTranslation();
+    const { pin, test, standing, retests } = entry;
+    const remarks = dotted(
+      showsAuthor && names[pin.createdBy],
+      retestOfLabel(entry, names),
+      retests.length > 0 && t("retest.done"),
+    );
+    return (
+      <ListRow
+        title={pinName(pin)}
+        detail={[placeLabel(pin, stationing), remarks].filter(Boolean).join("\n")}
+        end={
+          <View style={styles.outcome}>
+            {test.compactionPct !== null && (
+              <AppText size="title">{percentLabel(test.compactionPct)}</AppText>
+            )}
+            <ResultBadge result={test.result} isRollingCheck={standing === "rollingCheck"} />
+          </View>
+        }
+        onPress={() => onOpenPin(pin.id)}
+      />
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   outcome: { flexDirection: "row", flexShrink: 1, alignItems: "center", gap: space.small },

@@ -1,7 +1,9 @@
 import { useImperativeHandle, useRef, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import MapView, { Polyline, type Region as NativeRegion } from "react-native-maps";
-import type { MapViewProps, Region } from "../types/map";
+import MapView, { type Region as NativeRegion } from "react-native-maps";
+import { useStableCallback } from "../hooks/useStableCallback";
+import type { MapLine, MapViewProps, Region } from "../types/map";
+import { GoogleLine } from "./GoogleLine";
 import { GoogleMarker } from "./GoogleMarker";
 import { toLatLng, toLatLon } from "./latLng";
 
@@ -9,6 +11,11 @@ const MOVE_MS = 300;
 
 function toNativeRegion(region: Region): NativeRegion {
   return { ...toLatLng(region), latitudeDelta: region.latSpan, longitudeDelta: region.lonSpan };
+}
+
+/** Lines of one colour share a layer, so a tick that comes or goes moves none of the others. */
+function layerOf({ color }: MapLine, lines: MapLine[]): number {
+  return lines.findIndex((line) => line.color === color);
 }
 
 export function GoogleMap({
@@ -26,6 +33,8 @@ export function GoogleMap({
   const map = useRef<MapView>(null);
   const isReady = useRef(false);
   const earlyMoves = useRef<(() => void)[]>([]);
+  const handleMarkerPress = useStableCallback(onMarkerPress);
+  const handlePinDrop = useStableCallback(onPinDrop);
 
   /** The native map drops a move that comes before it is ready. */
   function whenReady(move: () => void): void {
@@ -71,21 +80,15 @@ export function GoogleMap({
         nativeEvent.action !== "marker-press" && onPress?.(toLatLon(nativeEvent.coordinate))
       }
     >
-      {lines.map(({ key, points, color, width }, index) => (
-        <Polyline
-          key={key}
-          coordinates={points.map(toLatLng)}
-          strokeColor={color}
-          strokeWidth={width}
-          zIndex={index}
-        />
+      {lines.map((line) => (
+        <GoogleLine key={line.key} line={line} zIndex={layerOf(line, lines)} />
       ))}
       {markers.map((marker) => (
         <GoogleMarker
           key={marker.key}
           marker={marker}
-          onMarkerPress={onMarkerPress}
-          onPinDrop={onPinDrop}
+          onMarkerPress={handleMarkerPress}
+          onPinDrop={handlePinDrop}
         />
       ))}
     </MapView>

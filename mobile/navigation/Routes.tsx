@@ -1,5 +1,8 @@
 import { NavigationContainer } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import {
+  createNativeStackNavigator,
+  type NativeStackHeaderProps,
+} from "@react-navigation/native-stack";
 import type { ComponentType, ReactElement, ReactNode } from "react";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -25,6 +28,18 @@ function clearOfTheNotch({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+/** Each move asks for the header of every screen in the stack, with new `options` and `back` objects. */
+function header({ route, navigation, options, back }: NativeStackHeaderProps): ReactNode {
+  return (
+    <StackHeader
+      route={route}
+      navigation={navigation}
+      title={options.title}
+      canGoBack={back !== undefined}
+    />
+  );
+}
+
 /** Mounted once there is a stack to open a link on. */
 function AlertLinks(): null {
   useAlertLinks();
@@ -40,10 +55,7 @@ export function Routes(): ReactNode {
 
   return (
     <NavigationContainer initialState={stackWithDrafts(drafts)} onReady={() => setReady(true)}>
-      <Navigator
-        screenLayout={clearOfTheNotch}
-        screenOptions={{ header: (props) => <StackHeader {...props} /> }}
-      >
+      <Navigator screenLayout={clearOfTheNotch} screenOptions={{ header }}>
         {Object.entries(screens).map(([name, [component, title]]) => (
           <Screen
             key={name}

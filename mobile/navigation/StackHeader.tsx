@@ -1,5 +1,5 @@
 import type { NativeStackHeaderProps } from "@react-navigation/native-stack";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AttentionStrip } from "../components/AttentionStrip";
@@ -16,16 +16,21 @@ import { selectHasFailures, selectHasSignal, selectPendingCount } from "../store
 import type { ProjectParams } from "../types/navigation";
 import { useMenu } from "./useMenu";
 
+interface Props extends Pick<NativeStackHeaderProps, "route" | "navigation"> {
+  title: string | undefined;
+  canGoBack: boolean;
+}
+
 // Trouble with the user's work is pointed out here, and never in the middle of a form.
 const HOME_SCREENS = ["ProjectsScreen", "ProjectMapScreen"];
 
 /** The top bar and the offline strip, over every screen of the stack. */
-export function StackHeader({
+export const StackHeader = memo(function StackHeader({
   route,
-  options,
   navigation,
-  back,
-}: NativeStackHeaderProps): ReactNode {
+  title = "",
+  canGoBack,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { projectId } = (route.params ?? {}) as Partial<ProjectParams>;
   const project = useAppSelector((state) => selectProject(state, projectId));
@@ -44,11 +49,11 @@ export function StackHeader({
           title: project.name,
           subtitle: dotted(project.number, count > 0 ? t("sync.pending", { count }) : synced),
         }
-      : { title: options.title ?? "", subtitle: project?.name };
+      : { title, subtitle: project?.name };
 
   return (
     <View>
-      <TopBar {...heading} menu={menu} onBack={back && navigation.goBack}>
+      <TopBar {...heading} menu={menu} onBack={canGoBack ? navigation.goBack : undefined}>
         {route.name !== "AlertsScreen" && (
           <IconButton
             icon="bell-outline"
@@ -67,4 +72,4 @@ export function StackHeader({
       )}
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { LatLon, Stationing } from "@tackline/rules";
-import { useState, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
@@ -28,7 +28,11 @@ interface Props {
 }
 
 /** What floats over the map. */
-export function MapControls({ projectId, stationing, onGoTo }: Props): ReactNode {
+export const MapControls = memo(function MapControls({
+  projectId,
+  stationing,
+  onGoTo,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { system } = useDevice();
   const dispatch = useAppDispatch();
@@ -93,7 +97,7 @@ export function MapControls({ projectId, stationing, onGoTo }: Props): ReactNode
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   layer: { padding: space.medium, justifyContent: "space-between" },

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { PaneHeading } from "../../components/PaneHeading";
@@ -19,7 +19,12 @@ interface Props {
 }
 
 /** Beside the map on a tablet. */
-export function SidePanel({ projectId, list, pinId, onPin }: Props): ReactNode {
+export const SidePanel = memo(function SidePanel({
+  projectId,
+  list,
+  pinId,
+  onPin,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const pin = useAppSelector((state) => selectPinDetail(state, pinId ?? "")?.pin);
   return (
@@ -46,7 +51,7 @@ export function SidePanel({ projectId, list, pinId, onPin }: Props): ReactNode {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   hidden: { display: "none" },

@@ -9,6 +9,7 @@ import { ListPage } from "../../components/ListPage";
 import { Notice } from "../../components/Notice";
 import { TestRow } from "../../components/TestRow";
 import { useRefresh } from "../../hooks/useRefresh";
+import { useStableCallback } from "../../hooks/useStableCallback";
 import { useStationing } from "../../hooks/useStationing";
 import { useAppSelector } from "../../hooks/useStore";
 import { selectNames } from "../../store/directorySlice";
@@ -29,6 +30,7 @@ export function TestsPanel({ projectId, onOpenPin }: Props): ReactNode {
   const stationing = useStationing(projectId);
   const names = useAppSelector(selectNames);
   const refresh = useRefresh();
+  const handleOpenPin = useStableCallback(onOpenPin);
   const { view, tests, latestDay, hasEarlier, filter, changeFilter, showEarlier } =
     useTests(projectId);
   const day = filter.day ?? latestDay;
@@ -63,7 +65,7 @@ export function TestsPanel({ projectId, onOpenPin }: Props): ReactNode {
           stationing={stationing}
           names={names}
           showsAuthor={hasSeveralAuthors}
-          onPress={() => onOpenPin(entry.pin.id)}
+          onOpenPin={handleOpenPin}
         />
       )}
       empty={<EmptyState icon="chart-scatter-plot" text={emptyText()} />}

@@ -85,7 +85,8 @@ function equationLabels(
 /** The part of the alignment that is in view, with its ticks, its equations and their labels. */
 export function alignmentOverlay(stationing: Stationing, viewport: Viewport): Overlay {
   const view = drawnBounds(viewport.region);
-  const scale = metresPerPoint(viewport);
+  // A pan north or south changes the scale by a hair, which would redraw every tick and label.
+  const scale = Number(metresPerPoint(viewport).toPrecision(2));
   const interval = TICK_INTERVALS.find(
     (units) => units * metresPer[stationing.unit] >= TICK_SPACING * scale,
   );
