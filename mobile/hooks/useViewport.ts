@@ -1,24 +1,32 @@
-import { useMemo, useState } from "react";
+import { useEffect, useRef } from "react";
 import { useWindowDimensions, type LayoutChangeEvent } from "react-native";
 import type { Viewport } from "../services/map/region";
-import type { Region, Size } from "../types/map";
+import type { Region } from "../types/map";
+import { useStableCallback } from "./useStableCallback";
 
-interface ViewportTracker {
-  viewport: Viewport;
+export interface ViewportTracker {
   /** For the view around the map. */
   handleLayout(event: LayoutChangeEvent): void;
   handleSettle(region: Region): void;
 }
 
-export function useViewport(initialRegion: Region): ViewportTracker {
-  const [size, setSize] = useState<Size>(useWindowDimensions());
-  const [region, setRegion] = useState(initialRegion);
-  const viewport = useMemo(() => ({ region, size }), [region, size]);
+/** Reports what a map shows: when it is mounted, and after each move or change of size. */
+export function useViewport(
+  initialRegion: Region,
+  onChange: (viewport: Viewport) => void,
+): ViewportTracker {
+  const { width, height } = useWindowDimensions();
+  const viewport = useRef<Viewport>({ region: initialRegion, size: { width, height } });
+  const report = useStableCallback((change: Partial<Viewport>) => {
+    viewport.current = { ...viewport.current, ...change };
+    onChange(viewport.current);
+  });
+  useEffect(() => report({}), [report]);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that another covers can be laid out at no size.
-    if (layout.width > 0 && layout.height > 0) setSize(layout);
+    if (layout.width > 0 && layout.height > 0) report({ size: layout });
   }
 
-  return { viewport, handleLayout, handleSettle: setRegion };
+  return { handleLayout, handleSettle: (region) => report({ region }) };
 }

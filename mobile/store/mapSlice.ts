@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
 import { isStaleFix, isWeakFix, type GpsFix, type LatLon } from "@tackline/rules";
 import type { Thunk } from ".";
 import { clusterCells, gridOver } from "../services/map/clusters";
@@ -17,7 +17,10 @@ interface MapState {
   aimedBy: "nobody" | "gps" | "hand";
   /** By project id: where its newest pin is. */
   latestWork: Record<string, LatLon | null>;
-  clusters: PinCell[];
+  /** What the map showed when it last came to rest. */
+  viewport: Viewport | null;
+  /** The pins, and the viewport that they were loaded for. */
+  clustered: { viewport: Viewport | null; clusters: PinCell[] };
 }
 
 const PIXELS_ACROSS = 400;
@@ -29,8 +32,17 @@ const initialState: MapState = {
   fix: null,
   aimedBy: "nobody",
   latestWork: {},
-  clusters: [],
+  viewport: null,
+  clustered: { viewport: null, clusters: [] },
 };
+
+function isInTheMiddle(point: LatLon | null, { lat, lon, latSpan, lonSpan }: Region): boolean {
+  return (
+    point !== null &&
+    Math.abs(point.lat - lat) < latSpan / PIXELS_ACROSS &&
+    Math.abs(point.lon - lon) < lonSpan / PIXELS_ACROSS
+  );
+}
 
 export const mapSlice = createSlice({
   name: "map",
@@ -47,14 +59,13 @@ export const mapSlice = createSlice({
     crosshairMoved(state, { payload }: PayloadAction<LatLon>) {
       state.crosshair = { lat: payload.lat, lon: payload.lon };
     },
-    mapSettled(state, { payload: { lat, lon, latSpan, lonSpan } }: PayloadAction<Region>) {
+    mapSettled(state, { payload }: PayloadAction<Viewport>) {
+      const { region } = payload;
+      const isOnlyResized = original(state)?.viewport?.region === region;
       // The map lands within a pixel of a typed station, and the readout should show the station.
-      const { crosshair } = state;
-      const isThere =
-        crosshair &&
-        Math.abs(crosshair.lat - lat) < latSpan / PIXELS_ACROSS &&
-        Math.abs(crosshair.lon - lon) < lonSpan / PIXELS_ACROSS;
-      if (!isThere) state.crosshair = { lat, lon };
+      if (!isOnlyResized && !isInTheMiddle(state.crosshair, region))
+        state.crosshair = { lat: region.lat, lon: region.lon };
+      state.viewport = payload;
     },
     aimTaken(state, { payload }: PayloadAction<MapState["aimedBy"]>) {
       state.aimedBy = payload;
@@ -72,8 +83,8 @@ export const mapSlice = createSlice({
     ) {
       state.latestWork[payload.projectId] = payload.point;
     },
-    clustersLoaded(state, { payload }: PayloadAction<PinCell[]>) {
-      state.clusters = payload;
+    clustersLoaded(state, { payload }: PayloadAction<MapState["clustered"]>) {
+      state.clustered = payload;
     },
   },
   selectors: {
@@ -85,7 +96,8 @@ export const mapSlice = createSlice({
     /** The point that the readout describes, and that a new pin would take. */
     selectAim: (state): LatLon | null => (state.aimedBy === "gps" && state.fix) || state.crosshair,
     selectLatestWork: (state, projectId: string) => state.latestWork[projectId],
-    selectClusters: (state) => state.clusters,
+    selectViewport: (state) => state.viewport,
+    selectClustered: (state) => state.clustered,
   },
 });
 
@@ -107,7 +119,8 @@ export const {
   selectIsFollowing,
   selectAim,
   selectLatestWork,
-  selectClusters,
+  selectViewport,
+  selectClustered,
 } = mapSlice.selectors;
 
 export function loadLatestWork(projectId: string): Thunk {
@@ -118,16 +131,14 @@ export function loadLatestWork(projectId: string): Thunk {
   };
 }
 
-export function loadClusters({
-  projectId,
-  viewport,
-}: {
-  projectId: string;
-  viewport: Viewport;
-}): Thunk {
-  return async (dispatch, _getState, { session }) => {
+export function loadClusters(projectId: string): Thunk {
+  return async (dispatch, getState, { session }) => {
+    const viewport = selectViewport(getState());
+    if (!viewport) return;
     const cells = await listPinCells(session().database, projectId, gridOver(viewport));
-    dispatch(clustersLoaded(clusterCells(cells, viewport)));
+    const hasMovedOn = selectViewport(getState()) !== viewport;
+    if (!hasMovedOn)
+      dispatch(clustersLoaded({ viewport, clusters: clusterCells(cells, viewport) }));
   };
 }
 

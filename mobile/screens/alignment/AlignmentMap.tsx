@@ -6,7 +6,12 @@ import { palette } from "../../constants/theme";
 import { useDevice } from "../../hooks/useDevice";
 import { useAppSelector } from "../../hooks/useStore";
 import { useViewport } from "../../hooks/useViewport";
-import { NOWHERE_IN_PARTICULAR, regionShowing, workingRegion } from "../../services/map/region";
+import {
+  NOWHERE_IN_PARTICULAR,
+  regionShowing,
+  workingRegion,
+  type Viewport,
+} from "../../services/map/region";
 import { selectBaseMap, selectFix } from "../../store/mapSlice";
 import type { MapHandle, MapMarker } from "../../types/map";
 import { pointsOf, type Line } from "./line";
@@ -31,9 +36,10 @@ export function AlignmentMap({ line, vertices, stationing, onChange }: Props): R
     [line],
   );
   const [initialRegion] = useState(frame ?? (fix ? workingRegion(fix) : NOWHERE_IN_PARTICULAR));
-  const { viewport, handleLayout, handleSettle } = useViewport(initialRegion);
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+  const { handleLayout, handleSettle } = useViewport(initialRegion, setViewport);
   const overlay = useMemo(
-    () => stationing && previewOverlay(vertices, stationing, viewport),
+    () => stationing && viewport && previewOverlay(vertices, stationing, viewport),
     [vertices, stationing, viewport],
   );
   const tapped = line.kind === "tapped" ? line.points : [];

@@ -5,15 +5,13 @@ import {
   type Pin,
   type Stationing,
 } from "@tackline/rules";
-import { useMemo, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Crosshair } from "../../components/Crosshair";
 import { commonStyles } from "../../constants/styles";
 import { useDevice } from "../../hooks/useDevice";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
-import { useViewport } from "../../hooks/useViewport";
-import { alignmentOverlay } from "../../services/map/alignmentOverlay";
 import { NOWHERE_IN_PARTICULAR, regionShowing, workingRegion } from "../../services/map/region";
 import { selectBaseMap, selectFix } from "../../store/mapSlice";
 import { findPin, findPinsWithin } from "../../store/pinSlice";
@@ -22,7 +20,7 @@ import { MapControls } from "./MapControls";
 import { MovePinDialog } from "./MovePinDialog";
 import { PinChooser } from "./PinChooser";
 import { useMapCamera } from "./useMapCamera";
-import { usePinMarkers } from "./usePinMarkers";
+import { useMapDrawing } from "./useMapDrawing";
 
 interface Props {
   projectId: string;
@@ -48,26 +46,18 @@ export function JobMap({ projectId, stationing, home, focus, onOpenPin }: Props)
   const baseMap = useAppSelector(selectBaseMap);
   const fix = useAppSelector(selectFix);
   const [initialRegion] = useState(home ? workingRegion(home) : NOWHERE_IN_PARTICULAR);
-  const { viewport, handleLayout, handleSettle } = useViewport(initialRegion);
-  const { mapRef, aimAt, show, handleMove } = useMapCamera({
-    region: viewport.region,
+  const { overlay, pins, handleLayout, handleSettle } = useMapDrawing(
+    projectId,
     stationing,
-    home,
-    focus,
-  });
+    initialRegion,
+  );
+  const { mapRef, aimAt, show, handleMove } = useMapCamera({ stationing, home, focus });
   const [choices, setChoices] = useState<Pin[] | null>(null);
   const [drop, setDrop] = useState<{ pin: Pin; to: LatLon } | null>(null);
   const [dragCount, setDragCount] = useState(0);
 
-  const overlay = useMemo(
-    () => stationing && alignmentOverlay(stationing, viewport),
-    [stationing, viewport],
-  );
   // A dragged marker stays where it was dropped until it is mounted afresh.
-  const pins = usePinMarkers(projectId, viewport).map((marker) => ({
-    ...marker,
-    key: `${marker.key} ${dragCount}`,
-  }));
+  const freshPins = pins.map((marker) => ({ ...marker, key: `${marker.key} ${dragCount}` }));
   const user: MapMarker[] = fix
     ? [{ kind: "user", key: "user", point: fix, label: t("map.you") }]
     : [];
@@ -97,7 +87,7 @@ export function JobMap({ projectId, stationing, home, focus, onOpenPin }: Props)
         initialRegion={initialRegion}
         baseMap={baseMap}
         lines={overlay?.lines ?? []}
-        markers={[...(overlay?.markers ?? []), ...user, ...pins]}
+        markers={[...(overlay?.markers ?? []), ...user, ...freshPins]}
         onMove={handleMove}
         onSettle={handleSettle}
         onPress={aimAt}

@@ -1,20 +1,20 @@
 import { courseBetween, type LatLon, type Stationing } from "@tackline/rules";
 import { useEffect, useEffectEvent, useRef, type RefObject } from "react";
-import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
+import { useStableCallback } from "../../hooks/useStableCallback";
+import { useAppDispatch, useAppSelector, useAppStore } from "../../hooks/useStore";
 import { workingRegion } from "../../services/map/region";
 import {
   aimTaken,
   crosshairMoved,
   mapClosed,
-  mapSettled,
   selectFix,
   selectIsAimed,
   selectIsFollowing,
+  selectViewport,
 } from "../../store/mapSlice";
 import type { MapHandle, Region } from "../../types/map";
 
 interface Options {
-  region: Region;
   stationing: Stationing | null;
   /** Where the job is, if anything says so yet. */
   home: LatLon | null;
@@ -34,8 +34,9 @@ const ON_THE_JOB_METRES = 500;
 const FAR_OUT = 10;
 
 /** Decides where the map looks: at the user while they are on the job, until they aim elsewhere. */
-export function useMapCamera({ region, stationing, home, focus }: Options): MapCamera {
+export function useMapCamera({ stationing, home, focus }: Options): MapCamera {
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const fix = useAppSelector(selectFix);
   const isFollowing = useAppSelector(selectIsFollowing);
   const mapRef = useRef<MapHandle>(null);
@@ -43,8 +44,9 @@ export function useMapCamera({ region, stationing, home, focus }: Options): MapC
 
   function lookAt(point: LatLon): void {
     const close = workingRegion(point);
+    const shown = selectViewport(store.getState())?.region ?? close;
     dispatch(crosshairMoved(point));
-    if (region.latSpan > close.latSpan * FAR_OUT) mapRef.current?.show(close);
+    if (shown.latSpan > close.latSpan * FAR_OUT) mapRef.current?.show(close);
     else mapRef.current?.centreOn(point);
   }
 
@@ -52,10 +54,10 @@ export function useMapCamera({ region, stationing, home, focus }: Options): MapC
     if (isFollowing || !isAimed) dispatch(aimTaken("hand"));
   }
 
-  function aimAt(point: LatLon): void {
+  const aimAt = useStableCallback((point: LatLon) => {
     takeOver();
     lookAt(point);
-  }
+  });
 
   const handleNews = useEffectEvent(() => {
     if (fix && isFollowing) return lookAt(fix);
@@ -76,7 +78,6 @@ export function useMapCamera({ region, stationing, home, focus }: Options): MapC
   });
   const hasHome = home !== null;
 
-  useEffect(() => void dispatch(mapSettled(region)), [dispatch, region]);
   useEffect(() => handleHome(), [hasHome, stationing]);
   useEffect(() => handleNews(), [fix, isFollowing, isAimed, hasHome, stationing]);
   useEffect(() => handleFocus(), [focus?.lat, focus?.lon]);
