@@ -37,11 +37,13 @@ export function TestFilters({ view, filter, onChange }: Props): ReactNode {
     );
   }
 
+  const lotChip = dropDown("lot", t("test.lot"));
+  const liftChip = dropDown("lift", t("field.lift"));
   return (
     <>
       <ScrollView horizontal style={styles.edgeToEdge} contentContainerStyle={styles.chips}>
         <FilterChip icon="calendar" label={shiftLabel} onPress={() => setChoosing("day")} />
-        {dropDown("lot", t("test.lot"))}
+        {lotChip}
         <FilterChip
           role="checkbox"
           aria-checked={onlyOpenFailures}
@@ -50,7 +52,7 @@ export function TestFilters({ view, filter, onChange }: Props): ReactNode {
           isOn={onlyOpenFailures}
           onPress={() => onChange({ onlyOpenFailures: !onlyOpenFailures })}
         />
-        {dropDown("lift", t("field.lift"))}
+        {liftChip}
       </ScrollView>
       {choosing && (
         <FilterDialog
