@@ -1,4 +1,5 @@
 import { clusterCells } from "./clusters";
+import { clusterMarker } from "./pinMarkers";
 
 // One point on this screen is 0.00001 degrees.
 const viewport = {
@@ -44,4 +45,16 @@ test("a screen full of pins gives few enough markers, and loses none of the pins
 
   expect(clusters.length).toBeLessThanOrEqual(100);
   expect(clusters.reduce((sum, { count }) => sum + count, 0)).toBe(2500);
+});
+
+test("a pin that comes into view changes no marker at the far end of the road", () => {
+  const road = Array.from({ length: 60 }, (_, index) => cellAt(20 * index, 100));
+  const farEndOf = (cells) =>
+    new Set(
+      clusterCells(cells, viewport)
+        .filter(({ west }) => west > 0.004)
+        .map(clusterMarker),
+    );
+
+  expect(farEndOf(road)).toEqual(farEndOf(road.slice(1)));
 });

@@ -44,6 +44,17 @@ function pointAt({ lat, lon }: LatLon): { type: "Point"; coordinates: number[] }
   return { type: "Point", coordinates: [lon, lat] };
 }
 
+/**
+ * Each cell in turn takes in its free neighbours. Taken in order along a road, a new first cell
+ * would regroup all the rest on every pan. This order is haphazard, but the same in every view.
+ */
+function scattered(cells: PinCell[]): PinCell[] {
+  return cells
+    .map((cell) => ({ cell, turn: Math.sin(1e9 * cell.south * cell.west) }))
+    .sort((a, b) => a.turn - b.turn)
+    .map(({ cell }) => cell);
+}
+
 /** Joins cells whose markers would overlap, and more of them while there are too many to draw. */
 export function clusterCells(
   cells: PinCell[],
@@ -60,7 +71,13 @@ export function clusterCells(
     map: (cell) => ({ ...cell }),
     reduce: absorb,
   })
-    .load(cells.map((cell) => ({ type: "Feature", geometry: pointAt(cell), properties: cell })))
+    .load(
+      scattered(cells).map((cell) => ({
+        type: "Feature",
+        geometry: pointAt(cell),
+        properties: cell,
+      })),
+    )
     .getClusters(WHOLE_WORLD, level);
 
   if (clusters.length > MOST_CLUSTERS) return clusterCells(cells, viewport, radius * 1.5);

@@ -5,6 +5,10 @@ import { dotted } from "../labels/numberLabels";
 import { outcomeLabel, pinName } from "../labels/pinLabels";
 import type { PinCell } from "../pinService";
 
+function toCentimetre(degrees: number): number {
+  return Math.round(degrees * 1e7) / 1e7;
+}
+
 export function clusterMarker({
   lat,
   lon,
@@ -19,7 +23,8 @@ export function clusterMarker({
   return {
     kind: "cluster",
     key: `cluster ${south} ${west} ${count} ${failed} ${pending}`,
-    point: { lat, lon },
+    // A mean's last digits depend on the order of adding, and a change in them would redraw the marker.
+    point: { lat: toCentimetre(lat), lon: toCentimetre(lon) },
     bounds: { south, north, west, east },
     label: dotted(
       t("map.cluster", { count }),
