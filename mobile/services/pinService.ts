@@ -29,7 +29,7 @@ const SQL = {
         total(result = 'fail') AS failed,
         total(rowid IN (SELECT pins.rowid FROM outbox CROSS JOIN pins ON pins.id = entity_id)) AS pending
       FROM pins WHERE ${IN_VIEW}
-      GROUP BY CAST((lat + 90) / ?6 AS INTEGER), CAST((lon + 180) / ?7 AS INTEGER)
+      GROUP BY (CAST((lat + 90) / ?6 AS INTEGER) << 32) + CAST((lon + 180) / ?7 AS INTEGER)
     ) AS cells`,
   within: `SELECT record FROM pins WHERE ${IN_VIEW} ORDER BY created_at DESC`,
   newest:

@@ -79,6 +79,17 @@ export function sketchAside({ lat, lon, azimuth }: Heading, metres: number): Lat
   };
 }
 
+/** As `partWay`, for drawing. Between points 100 m apart it is less than a millimetre out. */
+export function sketchPartWay(from: LatLon, to: LatLon, share: number): Heading {
+  const [north, east] = [to.lat - from.lat, to.lon - from.lon];
+  const angle = Math.atan2(east * Math.cos(from.lat * RADIANS_PER_DEGREE), north);
+  return {
+    lat: from.lat + north * share,
+    lon: from.lon + east * share,
+    azimuth: angle / RADIANS_PER_DEGREE,
+  };
+}
+
 /** A box that holds everything within this distance. */
 export function boundsAround({ lat, lon }: LatLon, metres: number): Bounds {
   const latReach = metres / METRES_PER_DEGREE;

@@ -56,10 +56,14 @@ export function toSegments(vertices: Vertex[]): Segment[] {
   );
 }
 
-export function headingAt(segment: Segment, station: number): Heading {
+/** 0 at the segment's start, and 1 at its end. */
+export function shareAt(segment: Segment, station: number): number {
   const span = segment.endStation - segment.startStation;
-  const share = span === 0 ? 0 : (station - segment.startStation) / span;
-  return partWay(segment.start, segment.end, share);
+  return span === 0 ? 0 : (station - segment.startStation) / span;
+}
+
+export function headingAt(segment: Segment, station: number): Heading {
+  return partWay(segment.start, segment.end, shareAt(segment, station));
 }
 
 export function equationsOf(segments: Segment[]): (Equation & Heading)[] {

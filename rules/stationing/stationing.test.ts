@@ -77,6 +77,19 @@ test("the whole line has one tick every 100 ft, both ends included", () => {
   ]);
 });
 
+test("each tick of a slanting line is drawn within a hundredth of a foot of its station", () => {
+  const line = lineThrough(START, feetFrom(START, 950, 50));
+
+  const ticks = line.ticksWithin(boundsAround(START, 1000), 300);
+
+  expect(ticks.map(line.locate)).toEqual(
+    [1200, 1500, 1800].map((station) => ({
+      station: expect.closeTo(station, 2),
+      offset: expect.closeTo(0, 2),
+    })),
+  );
+});
+
 test("ticks out of view are left out", () => {
   const ticks = northbound.ticksWithin(boundsAround(feetFrom(START, 350, 0), 20), 100);
 

@@ -1,10 +1,17 @@
 import { metresPer, type StationUnit } from "../units";
 import { ROUNDING, type Equation } from "./equations";
-import { boundsOf, isWithin, type Bounds, type Heading, type LatLon } from "./geodesy";
+import {
+  boundsOf,
+  isWithin,
+  sketchPartWay,
+  type Bounds,
+  type Heading,
+  type LatLon,
+} from "./geodesy";
 import { locate, type StationOffset } from "./locate";
 import { occurrencesOf, type Occurrence } from "./occurrences";
 import { indexSegments, type SegmentIndex } from "./segmentIndex";
-import { equationsOf, headingAt, toSegments, type Segment } from "./segments";
+import { equationsOf, shareAt, toSegments, type Segment } from "./segments";
 import type { Vertex } from "./vertices";
 
 export { addEquation, isJump, removeEquation, type Equation } from "./equations";
@@ -54,7 +61,10 @@ function ticksAlong(run: Segment[], interval: number): Tick[] {
     const from = segment.startStation + (runsOn ? ROUNDING : -ROUNDING);
     const first = (Math.floor(from / interval) + 1) * interval;
     for (let station = first; station <= segment.endStation + ROUNDING; station += interval) {
-      ticks.push({ ...headingAt(segment, station), station });
+      ticks.push({
+        ...sketchPartWay(segment.start, segment.end, shareAt(segment, station)),
+        station,
+      });
     }
     previousEnd = segment.endStation;
   }

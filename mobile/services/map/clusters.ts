@@ -1,5 +1,6 @@
 import { RADIANS_PER_DEGREE, type LatLon } from "@tackline/rules";
 import Supercluster from "supercluster";
+import { TOUCH_SIZE } from "../../constants/theme";
 import type { Grid, PinCell } from "../pinService";
 import { drawnBounds, type Viewport } from "./region";
 
@@ -8,8 +9,7 @@ const MOST_CLUSTERS = 100;
 
 // In points on the screen.
 const TILE_SIZE = 256;
-const CELL_SIZE = 20;
-const CLUSTER_RADIUS = 44;
+const CELL_SIZE = TOUCH_SIZE / 2;
 
 const CLOSEST_ZOOM = 22;
 const WHOLE_WORLD: [number, number, number, number] = [-180, -90, 180, 90];
@@ -55,11 +55,11 @@ function scattered(cells: PinCell[]): PinCell[] {
     .map(({ cell }) => cell);
 }
 
-/** Joins cells whose markers would overlap, and more of them while there are too many to draw. */
+/** Joins cells that a gloved finger could not tell apart, and more while there are too many to draw. */
 export function clusterCells(
   cells: PinCell[],
   viewport: Viewport,
-  radius: number = CLUSTER_RADIUS,
+  radius: number = TOUCH_SIZE,
 ): PinCell[] {
   const zoom = zoomOf(viewport);
   const level = Math.round(zoom);
