@@ -4,6 +4,7 @@ import type { StationUnit } from "../units";
 import { AlignmentFileError } from "./AlignmentFileError";
 import type { FileAlignment, FileContents, GridLine, StationedLine } from "./contents";
 import type { RankedSystem } from "./grids/rankSystems";
+import type { CoordinateSystem } from "./grids/zones";
 
 export type {
   DrawnLine,
@@ -15,6 +16,7 @@ export type {
 } from "./contents";
 export type { RankedSystem } from "./grids/rankSystems";
 export { searchSystems } from "./grids/searchSystems";
+export type { CoordinateSystem } from "./grids/zones";
 export { checkAlignmentFileSize } from "./sizes";
 
 export interface AlignmentFile {
@@ -43,6 +45,15 @@ export async function listAlignments(file: AlignmentFile): Promise<FileContents>
 export async function placeGridLine(line: GridLine, epsg: number): Promise<StationedLine> {
   const { placeLine } = await import("./grids/placeLine");
   return placeLine(line, epsg);
+}
+
+/** The system that a file states, if the line does lie in its area. */
+export async function confirmSystem(
+  line: GridLine,
+  epsg: number,
+): Promise<CoordinateSystem | null> {
+  const { systemHolding } = await import("./grids/rankSystems");
+  return systemHolding(line, epsg);
 }
 
 /** Every coordinate system, led by those that put the line nearest to one of the landmarks. */

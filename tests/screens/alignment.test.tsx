@@ -28,6 +28,10 @@ const LAND_XML = `<LandXML><Units><Metric linearUnit="meter"/></Units><Alignment
   </CoordGeom></Alignment>
 </Alignments></LandXML>`;
 
+function landXmlStating(epsg) {
+  return LAND_XML.replace("<Alignments>", `<CoordinateSystem epsgCode="${epsg}"/><Alignments>`);
+}
+
 async function openSetup(job) {
   const phone = await openProject(job, job.foreman, ON_THE_JOB);
   await tap("Menu", "Alignment setup");
@@ -105,6 +109,24 @@ test("LandXML is saved with the chosen alignment and coordinate system, in its o
     unit: "m",
     vertices: [{ station: 3000, lon: expect.closeTo(-96.70402765, 7) }, { station: 3500 }],
   });
+});
+
+test("LandXML that states its coordinate system is placed without a question", async () => {
+  const phone = await openSetup(await newJob());
+
+  await importFile(phone, "design.xml", landXmlStating(32614));
+  await tap("Mainline", "Next");
+
+  expect((await save(phone)).vertices[0].lon).toBeCloseTo(-96.70402765, 7);
+});
+
+test("LandXML that falls outside its stated system asks for the right one", async () => {
+  const phone = await openSetup(await newJob());
+
+  await importFile(phone, "design.xml", landXmlStating(32104));
+  await tap("Mainline", "Next");
+
+  expect(await find("WGS 84 / UTM zone 14N")).toBeVisible();
 });
 
 test("Back returns from the coordinate systems to the file's alignments", async () => {

@@ -1,6 +1,8 @@
 import {
+  confirmSystem,
   listCoordinateSystems,
   placeGridLine,
+  type CoordinateSystem,
   type FileAlignment,
   type GridLine,
   type RankedSystem,
@@ -61,7 +63,7 @@ export function useImport(
     onImported(line);
   }
 
-  async function place({ name, line }: SystemQuestion, system: RankedSystem): Promise<void> {
+  async function place(name: string, line: GridLine, system: CoordinateSystem): Promise<void> {
     finish({ ...(await placeGridLine(line, system.epsg)), name, system: system.name });
   }
 
@@ -70,11 +72,11 @@ export function useImport(
     const line = alignment.read(unit);
     if (line.kind !== "grid") return finish({ ...line, name });
 
+    const stated = statedSystem?.epsg && (await confirmSystem(line, statedSystem.epsg));
+    if (stated) return place(name, line, stated);
+
     const systems = await listCoordinateSystems(line, await dispatch(findLandmarks(projectId)));
-    const question: SystemQuestion = { asks: "system", name, line, statedSystem, systems };
-    const stated = systems.find(({ epsg }) => epsg === statedSystem?.epsg);
-    if (stated?.holdsLine) await place(question, stated);
-    else ask(question);
+    ask({ asks: "system", name, line, statedSystem, systems });
   }
 
   async function open(): Promise<void> {
@@ -91,7 +93,7 @@ export function useImport(
     isBusy,
     start: () => run(open),
     chooseAlignment: ({ file }, alignment) => run(() => read(file, alignment)),
-    chooseSystem: (question, system) => run(() => place(question, system)),
+    chooseSystem: ({ name, line }, system) => run(() => place(name, line, system)),
     stepBack: () => setQuestions(questions.slice(0, -1)),
     cancel: () => setQuestions([]),
     dismissFailure: () => setFailure(null),

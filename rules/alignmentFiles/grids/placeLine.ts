@@ -5,17 +5,16 @@ import { AlignmentFileError } from "../AlignmentFileError";
 import type { GridEquation, GridLine, GridPoint, StationedLine } from "../contents";
 import { checkLineSize } from "../sizes";
 import { projectionOf } from "./projection";
-import { findSystem, zones } from "./zones";
+import { findSystem, zoneOf } from "./zones";
 
 /** From the system's grid to the earth. It refuses a point outside the system's area. */
 export function placerFor(epsg: number): (point: GridPoint) => LatLon {
   const system = findSystem(epsg);
-  const zone = system && zones.find(({ systems }) => systems.includes(system));
-  if (!system || !zone) {
+  if (!system) {
     throw new AlignmentFileError({ code: "unknownCoordinateSystem", system: `EPSG:${epsg}` });
   }
 
-  const project = projectionOf(zone);
+  const project = projectionOf(zoneOf(system));
   return (point) => {
     const place = project(point);
     if (!place) throw new AlignmentFileError({ code: "outsideZone", system: system.name });

@@ -1,7 +1,7 @@
 import { courseBetween, type LatLon } from "../../stationing/geodesy";
 import type { GridLine, GridPoint } from "../contents";
 import { projectionOf } from "./projection";
-import { zones, type CoordinateSystem, type Zone } from "./zones";
+import { findSystem, zoneOf, zones, type CoordinateSystem, type Zone } from "./zones";
 
 interface Fit {
   /** Whether the line falls in the system's area. */
@@ -26,6 +26,12 @@ function fitOf(zone: Zone, samples: GridPoint[], landmarks: LatLon[]): Fit {
     distances.push(...landmarks.map((landmark) => courseBetween(place, landmark).metres));
   }
   return { holdsLine: true, metresAway: distances.length > 0 ? Math.min(...distances) : null };
+}
+
+/** Null if the system is unknown, or the line falls outside its area. */
+export function systemHolding(line: GridLine, epsg: number): CoordinateSystem | null {
+  const system = findSystem(epsg);
+  return system && fitOf(zoneOf(system), samplesOf(line), []).holdsLine ? system : null;
 }
 
 export function rankSystems(line: GridLine, landmarks: LatLon[]): RankedSystem[] {

@@ -24,3 +24,7 @@ export const systems = zones.flatMap((zone) => zone.systems);
 export function findSystem(epsg: number): CoordinateSystem | undefined {
   return systems.find((system) => system.epsg === epsg);
 }
+
+export function zoneOf(system: CoordinateSystem): Zone {
+  return zones.find((zone) => zone.systems.includes(system)) as Zone;
+}
