@@ -33,10 +33,18 @@ export function momentLabel(moment: Moment): string {
   return inLanguage(moment, "PPp");
 }
 
+function dayAndMonth(): string {
+  return i18n.language === "en" ? "MMM d" : "d MMM";
+}
+
+/** Without this year's number. */
+export function shortDayLabel(moment: Moment): string {
+  return inLanguage(moment, isThisYear(moment) ? dayAndMonth() : "PP");
+}
+
 /** For rows of a list: without this year's number, and never broken over two lines. */
 export function shortMomentLabel(moment: Moment): string {
-  const withoutYear = i18n.language === "en" ? "MMM d, p" : "d MMM, p";
-  return unbroken(inLanguage(moment, isThisYear(moment) ? withoutYear : "PP"));
+  return unbroken(inLanguage(moment, isThisYear(moment) ? `${dayAndMonth()}, p` : "PP"));
 }
 
 export function syncedLabel(syncedAt: number | null, now: number): string {

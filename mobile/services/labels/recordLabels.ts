@@ -26,7 +26,7 @@ interface RecordLabels<R> {
 const EXCERPT_CHARACTERS = 80;
 
 /** The start of a text, on one line. */
-export function excerptOf(text: string): string {
+function excerptOf(text: string): string {
   const characters = [...text.slice(0, 4 * EXCERPT_CHARACTERS).replace(/\s+/g, " ")];
   return (
     characters.slice(0, EXCERPT_CHARACTERS).join("") +

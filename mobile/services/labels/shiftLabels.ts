@@ -1,16 +1,20 @@
 import { jobTimeOf, shiftSpanOf, type Shift, type WorkingDay } from "@tackline/rules";
 import type { Fact } from "../../types/fact";
 import { t } from "../i18n";
-import { dayLabel, timeLabel } from "./dateLabels";
+import { dayLabel, shortDayLabel, timeLabel } from "./dateLabels";
 import { BLANK } from "./pinLabels";
 
 // A date and time without a zone is read in the phone's own, and so is shown just as it is written.
-function shiftDayLabel(day: string): string {
-  return dayLabel(`${day}T12:00:00`);
+function noonOf(day: string): string {
+  return `${day}T12:00:00`;
 }
 
 export function shiftName(day: string): string {
-  return t("tests.shiftOf", { day: shiftDayLabel(day) });
+  return t("tests.shiftOf", { day: dayLabel(noonOf(day)) });
+}
+
+export function shortShiftName(day: string): string {
+  return t("tests.shiftOf", { day: shortDayLabel(noonOf(day)) });
 }
 
 export function jobTimeLabel(moment: string | number, timeZone: string): string {
@@ -19,7 +23,7 @@ export function jobTimeLabel(moment: string | number, timeZone: string): string 
 }
 
 export function jobMomentLabel(moment: string | number, timeZone: string): string {
-  return `${shiftDayLabel(jobTimeOf(moment, timeZone).day)}, ${jobTimeLabel(moment, timeZone)}`;
+  return `${dayLabel(noonOf(jobTimeOf(moment, timeZone).day))}, ${jobTimeLabel(moment, timeZone)}`;
 }
 
 export function shiftSpanLabel(day: string, workingDay: WorkingDay): string {
