@@ -19,15 +19,18 @@ export interface Grid {
 
 const IN_VIEW =
   "project_id = ?1 AND deleted = 0 AND lat BETWEEN ?2 AND ?3 AND lon BETWEEN ?4 AND ?5";
+const UNSENT_ROWS = "(SELECT pins.rowid FROM outbox CROSS JOIN pins ON pins.id = entity_id)";
 
 const SQL = {
   // SQLite does the first round of clustering, so JavaScript never holds more than a screenful.
   cells: `
-    SELECT *, (SELECT record FROM pins WHERE rowid = cells.only AND cells.count = 1) AS pin FROM (
-      SELECT count(*) AS count, avg(lat) AS lat, avg(lon) AS lon, min(rowid) AS only,
+    SELECT *, (south + north) / 2 AS lat, (west + east) / 2 AS lon,
+      (SELECT record FROM pins WHERE rowid = cells.one AND cells.count = 1) AS pin
+    FROM (
+      SELECT count(*) AS count, rowid AS one,
         min(lat) AS south, max(lat) AS north, min(lon) AS west, max(lon) AS east,
-        total(result = 'fail') AS failed,
-        total(rowid IN (SELECT pins.rowid FROM outbox CROSS JOIN pins ON pins.id = entity_id)) AS pending
+        count(*) FILTER (WHERE result = 'fail') AS failed,
+        count(*) FILTER (WHERE rowid IN ${UNSENT_ROWS}) AS pending
       FROM pins WHERE ${IN_VIEW}
       GROUP BY (CAST((lat + 90) / ?6 AS INTEGER) << 32) + CAST((lon + 180) / ?7 AS INTEGER)
     ) AS cells`,
