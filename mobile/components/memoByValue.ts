@@ -1,15 +1,5 @@
+import isEqual from "fast-deep-equal";
 import { memo, type ReactNode } from "react";
-
-function isObject(value: unknown): value is Record<string, unknown> {
-  return typeof value === "object" && value !== null;
-}
-
-function isSameData(a: unknown, b: unknown): boolean {
-  if (a === b) return true;
-  if (!isObject(a) || !isObject(b)) return false;
-  const keys = Object.keys(a);
-  return keys.length === Object.keys(b).length && keys.every((key) => isSameData(a[key], b[key]));
-}
 
 /**
  * Like `memo`, but one prop is plain data and is compared by value.
@@ -21,7 +11,7 @@ export function memoByValue<Props extends object>(
 ): (props: Props) => ReactNode {
   return memo(component, (before, after) =>
     (Object.keys(after) as (keyof Props)[]).every((name) =>
-      name === dataProp ? isSameData(before[name], after[name]) : before[name] === after[name],
+      name === dataProp ? isEqual(before[name], after[name]) : before[name] === after[name],
     ),
   );
 }

@@ -1,13 +1,15 @@
 import { useImperativeHandle, useRef, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import MapView, { type Region as NativeRegion } from "react-native-maps";
-import { useStableCallback } from "../hooks/useStableCallback";
+import useLatestCallback from "use-latest-callback";
 import type { MapLine, MapViewProps, Region } from "../types/map";
 import { GoogleLine } from "./GoogleLine";
 import { GoogleMarker } from "./GoogleMarker";
 import { toLatLng, toLatLon } from "./latLng";
 
 const MOVE_MS = 300;
+
+function ignore(): void {}
 
 function toNativeRegion(region: Region): NativeRegion {
   return { ...toLatLng(region), latitudeDelta: region.latSpan, longitudeDelta: region.lonSpan };
@@ -33,8 +35,9 @@ export function GoogleMap({
   const map = useRef<MapView>(null);
   const isReady = useRef(false);
   const earlyMoves = useRef<(() => void)[]>([]);
-  const handleMarkerPress = useStableCallback(onMarkerPress);
-  const handlePinDrop = useStableCallback(onPinDrop);
+  // These two never change, so a marker whose data is the same does not render again.
+  const handleMarkerPress = useLatestCallback(onMarkerPress ?? ignore);
+  const handlePinDrop = useLatestCallback(onPinDrop ?? ignore);
 
   /** The native map drops a move that comes before it is ready. */
   function whenReady(move: () => void): void {

@@ -1,8 +1,8 @@
 import { useEffect, useRef } from "react";
 import { useWindowDimensions, type LayoutChangeEvent } from "react-native";
+import useLatestCallback from "use-latest-callback";
 import type { Viewport } from "../services/map/region";
 import type { Region } from "../types/map";
-import { useStableCallback } from "./useStableCallback";
 
 export interface ViewportTracker {
   /** For the view around the map. */
@@ -17,7 +17,7 @@ export function useViewport(
 ): ViewportTracker {
   const { width, height } = useWindowDimensions();
   const viewport = useRef<Viewport>({ region: initialRegion, size: { width, height } });
-  const report = useStableCallback((change: Partial<Viewport>) => {
+  const report = useLatestCallback((change: Partial<Viewport>) => {
     viewport.current = { ...viewport.current, ...change };
     onChange(viewport.current);
   });

@@ -1,6 +1,6 @@
 import { courseBetween, type LatLon, type Stationing } from "@tackline/rules";
 import { useEffect, useEffectEvent, useRef, type RefObject } from "react";
-import { useStableCallback } from "../../hooks/useStableCallback";
+import useLatestCallback from "use-latest-callback";
 import { useAppDispatch, useAppSelector, useAppStore } from "../../hooks/useStore";
 import { workingRegion } from "../../services/map/region";
 import {
@@ -54,7 +54,7 @@ export function useMapCamera({ stationing, home, focus }: Options): MapCamera {
     if (isFollowing || !isAimed) dispatch(aimTaken("hand"));
   }
 
-  const aimAt = useStableCallback((point: LatLon) => {
+  const aimAt = useLatestCallback((point: LatLon) => {
     takeOver();
     lookAt(point);
   });

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { lotsNamedBy } from "@tackline/rules";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import useLatestCallback from "use-latest-callback";
 import { ActionButton } from "../../components/ActionButton";
 import { CompactionChart } from "../../components/CompactionChart";
 import { EmptyState } from "../../components/EmptyState";
@@ -9,7 +10,6 @@ import { ListPage } from "../../components/ListPage";
 import { Notice } from "../../components/Notice";
 import { TestRow } from "../../components/TestRow";
 import { useRefresh } from "../../hooks/useRefresh";
-import { useStableCallback } from "../../hooks/useStableCallback";
 import { useStationing } from "../../hooks/useStationing";
 import { useAppSelector } from "../../hooks/useStore";
 import { selectNames } from "../../store/directorySlice";
@@ -30,7 +30,7 @@ export function TestsPanel({ projectId, onOpenPin }: Props): ReactNode {
   const stationing = useStationing(projectId);
   const names = useAppSelector(selectNames);
   const refresh = useRefresh();
-  const handleOpenPin = useStableCallback(onOpenPin);
+  const handleOpenPin = useLatestCallback(onOpenPin);
   const { view, tests, latestDay, hasEarlier, filter, changeFilter, showEarlier } =
     useTests(projectId);
   const day = filter.day ?? latestDay;
